@@ -1,0 +1,7 @@
+export interface BookHit {
+  externalId: string;
+  title: string;
+  authors: string[];
+  publisher?: string;
+  thumbnailUrl?: string;
+}
