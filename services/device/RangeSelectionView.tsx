@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from "react";
+import {
+  Platform,
+  StyleSheet,
+  Text,
+  TextInput,
+  type TextInputProps,
+  type TextInputSelectionChangeEvent,
+} from "react-native";
+
+import { splitByRanges } from "@/domain/text/splitByRanges";
+import type { RangeSelectionViewProps } from "@/services/types";
+
+const SELECTION_ALPHA_HEX = "4D";
+
+/** `selectionColor` has the form #RRGGBB. */
+function getPlatformProps(selectionColor: string): TextInputProps {
+  // iOS selects text in a non-editable input, and derives the background from the handle colour.
+  if (Platform.OS === "ios") return { editable: false, selectionColor };
+
+  // Android disables a non-editable input, selection included. It stays editable without a keyboard.
+  return {
+    showSoftInputOnFocus: false,
+    autoCorrect: false,
+    importantForAutofill: "no",
+    cursorColor: "transparent",
+    selectionColor: `${selectionColor}${SELECTION_ALPHA_HEX}`,
+    selectionHandleColor: selectionColor,
+  };
+}
+
+/** Uses `TextInput` because a selectable `Text` does not report the selected range. */
+export function RangeSelectionView({
+  text,
+  highlightRanges,
+  onSelectionChange,
+  accessibilityLabel,
+  textStyle,
+  highlightColor,
+  selectionColor,
+}: RangeSelectionViewProps): ReactElement {
+  const [revertCount, setRevertCount] = useState(0);
+
+  function handleSelectionChange(event: TextInputSelectionChangeEvent): void {
+    const { start, end } = event.nativeEvent.selection;
+    onSelectionChange(start < end ? { start, end } : null);
+  }
+
+  /** Cut, Paste and a hardware keyboard can edit the input on Android. Remounting reverts it. */
+  function handleChangeText(nativeText: string): void {
+    // iOS can report a change with identical text while the selection moves.
+    if (nativeText === text) return;
+    setRevertCount((count) => count + 1);
+    onSelectionChange(null);
+  }
+
+  return (
+    <TextInput
+      key={revertCount}
+      {...getPlatformProps(selectionColor)}
+      accessibilityLabel={accessibilityLabel}
+      multiline
+      scrollEnabled={false}
+      onChangeText={handleChangeText}
+      onSelectionChange={handleSelectionChange}
+      style={[styles.input, textStyle]}
+    >
+      {splitByRanges(text, highlightRanges).map((segment) => (
+        <Text key={segment.start} style={segment.isInRange && { backgroundColor: highlightColor }}>
+          {segment.text}
+        </Text>
+      ))}
+    </TextInput>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { padding: 0, textAlignVertical: "top" },
+});
