@@ -1,8 +1,32 @@
+import { groupParagraphs } from "./groupParagraphs";
+import { groupRows } from "./groupRows";
 import { joinWrappedLines } from "./joinWrappedLines";
+import { listBlockTexts } from "./listBlockTexts";
+import { measureLayout } from "./measureLayout";
+import { measureRows } from "./measureRows";
+import { readPageLabel } from "./readPageLabel";
+import { removeFacingPage } from "./removeFacingPage";
+import { removeFurigana } from "./removeFurigana";
+import { separateMargins } from "./separateMargins";
+import { splitColumns } from "./splitColumns";
 import type { OcrPage } from "./types";
 
-/** Converts OCR lines to paragraphs separated by "\n". */
+/** Converts OCR lines to the author's text, with one "\n" between paragraphs or lines of verse. */
 export function assemblePageText(page: OcrPage): { text: string; pageLabel: string | null } {
-  const paragraphs = page.blocks.map((block) => joinWrappedLines(block.lines.map((l) => l.text)));
-  return { text: paragraphs.join("\n"), pageLabel: null };
+  const layout = measureLayout(page);
+  if (!layout) return { text: joinParagraphs(listBlockTexts(page)), pageLabel: null };
+
+  const { header, body, footer } = separateMargins(removeFurigana(removeFacingPage(layout)));
+  const columns = splitColumns(body)
+    .map((column) => groupRows(column, layout.lineSize))
+    .map((rows) => measureRows(rows, layout.lineSize));
+  return {
+    text: joinParagraphs(groupParagraphs(columns)),
+    pageLabel: readPageLabel([...footer, ...header].map((line) => line.text)),
+  };
+}
+
+function joinParagraphs(paragraphs: string[][]): string {
+  const pageText = paragraphs.flat().join("\n");
+  return paragraphs.map((lines) => joinWrappedLines(lines, pageText)).join("\n");
 }

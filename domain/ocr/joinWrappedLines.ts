@@ -1,9 +1,38 @@
-const JAPANESE = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
+import { isCompoundWord } from "./isCompoundWord";
+import { containsJapanese } from "./typography";
 
-/** Joins the printed lines of one paragraph. */
-export function joinWrappedLines(lines: readonly string[]): string {
-  return lines.reduce((text, line) => {
-    if (/\p{L}-$/u.test(text.slice(-2))) return text.slice(0, -1) + line;
-    return text === "" || JAPANESE.test(text.slice(-1) + line[0]) ? text + line : `${text} ${line}`;
-  }, "");
+const HYPHENATED_WORD_END = /([\p{L}\d-]*[\p{L}\d])[-‐\u00ad]$/u;
+const FIRST_WORD = /^[\p{L}\d][\p{L}\d-]*/u;
+/** Bounds the text that is matched at the end of a line. */
+const MAX_WORD_LENGTH = 40;
+/** Two code units hold a surrogate pair, or a character and an ASCII mark after it. */
+const SCRIPT_SAMPLE_LENGTH = 2;
+
+/**
+ * Joins the printed lines of one paragraph, and repairs words that a line break divides.
+ * `contextText` is searched for the spelling of those words.
+ */
+export function joinWrappedLines(lines: readonly string[], contextText = ""): string {
+  return lines
+    .map((line, index) => {
+      const nextLine = lines[index + 1];
+      return nextLine === undefined ? line : prepareLineEnd(line, nextLine, contextText);
+    })
+    .join("");
+}
+
+/** Returns `line` with the ending that lets `nextLine` follow it directly. */
+function prepareLineEnd(line: string, nextLine: string, contextText: string): string {
+  const lastCharacters = line.slice(-SCRIPT_SAMPLE_LENGTH);
+  if (containsJapanese(lastCharacters + nextLine.slice(0, SCRIPT_SAMPLE_LENGTH))) return line;
+
+  if (/\S[-‐\u00ad]/.test(lastCharacters)) {
+    const firstPart = HYPHENATED_WORD_END.exec(line.slice(-MAX_WORD_LENGTH))?.[1];
+    const lastPart = FIRST_WORD.exec(nextLine)?.[0];
+    const isDividedWord =
+      firstPart && lastPart && !isCompoundWord(firstPart, lastPart, contextText);
+    return isDividedWord ? line.slice(0, -1) : line;
+  }
+  const hasUnspacedDash = /\S[—–―]/.test(lastCharacters) || /^[—―]\S/.test(nextLine);
+  return hasUnspacedDash ? line : `${line} `;
 }

@@ -12,3 +12,41 @@ export interface OcrPage {
   imageHeight: number;
   blocks: { lines: OcrLine[] }[];
 }
+
+/**
+ * A line in reading coordinates: the page is rotated so that text runs along +x and later lines
+ * have a greater y. That removes skew and lets vertical Japanese share the horizontal rules.
+ */
+export interface LayoutLine {
+  text: string;
+  left: number;
+  right: number;
+  centerY: number;
+  /** The extent of the box across its text, in pixels. */
+  thickness: number;
+  /** The dy/dx that page curl or perspective leaves after the rotation. */
+  slope: number;
+  /** True for a line at a right angle to the body, such as a running head over vertical text. */
+  isPerpendicular: boolean;
+  /** Pixels from the nearer end of the line to the image border, along the reading direction. */
+  borderDistance: number;
+}
+
+export interface PageLayout {
+  lines: LayoutLine[];
+  /** About one em of body text, in pixels. Distance thresholds are multiples of it. */
+  lineSize: number;
+  isVertical: boolean;
+}
+
+/** One printed line of a column. Distances are in line sizes. */
+export interface TextRow {
+  text: string;
+  width: number;
+  /** Distance from the column's left margin. */
+  indent: number;
+  /** Distance to the column's right margin. */
+  trailingSpace: number;
+  /** Distance from the previous row as a multiple of the line pitch; 1 for a column's first row. */
+  spacingRatio: number;
+}
