@@ -1,0 +1,17 @@
+export type ExportFormat = "markdown" | "csv";
+
+export interface ExportedPhrase {
+  text: string;
+  pageLabel: string | null;
+  note: string | null;
+  tagNames: string[];
+  createdAt: Date;
+}
+
+/** The phrases of one book. `title` is null for the phrases that have no book. */
+export interface ExportedBook {
+  title: string | null;
+  author: string | null;
+  comment: string | null;
+  phrases: ExportedPhrase[];
+}

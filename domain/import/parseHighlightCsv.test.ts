@@ -1,0 +1,101 @@
+import { parseHighlightCsv } from "./parseHighlightCsv";
+
+const READWISE_HEADER =
+  "Highlight,Book Title,Book Author,Amazon Book ID,Note,Color,Tags,Location Type,Location,Highlighted at,Document tags";
+
+function parseLines(...lines: string[]) {
+  return parseHighlightCsv(lines.join("\r\n"));
+}
+
+test("reads Readwise's export", () => {
+  const { highlights } = parseLines(
+    READWISE_HEADER,
+    '"The tide,\r\n""late"".",Salt Roads,Mira Okafor,B01,Why?,blue,"sea,time",location,170,2024-03-05 21:07:08+00:00,novel',
+  );
+
+  expect(highlights).toEqual([
+    {
+      entryNumber: 1,
+      text: 'The tide,\n"late".',
+      bookTitle: "Salt Roads",
+      author: "Mira Okafor",
+      note: "Why?",
+      pageLabel: "Loc 170",
+      tagNames: ["sea", "time"],
+      createdAt: new Date("2024-03-05T21:07:08Z"),
+    },
+  ]);
+});
+
+test("reads Readwise's import layout", () => {
+  const { highlights } = parseLines(
+    "Highlight,Title,Author,URL,Note,Location,Date",
+    "Tide.,Salt Roads,Mira Okafor,,Why?,170,2024-03-05 21:07:08",
+  );
+
+  expect(highlights).toMatchObject([
+    {
+      bookTitle: "Salt Roads",
+      author: "Mira Okafor",
+      note: "Why?",
+      pageLabel: "Loc 170",
+      createdAt: new Date(2024, 2, 5, 21, 7, 8),
+    },
+  ]);
+});
+
+test("a file with only a Highlight column keeps unquoted commas", () => {
+  expect(parseLines("Highlight", "Late, again; still.").highlights).toMatchObject([
+    { text: "Late, again; still.", bookTitle: null, createdAt: null },
+  ]);
+});
+
+test.each([
+  ["semicolons", ["Highlight;Title", "Late, again.;Salt Roads"]],
+  ["tabs", ["Highlight\tTitle", "Late, again.\tSalt Roads"]],
+  ["a byte order mark", ['\uFEFF"Highlight",Title', '"Late, again.",Salt Roads']],
+  ["header case and spacing", [" HIGHLIGHT ,book_title", '"Late, again.",Salt Roads']],
+  ["column order", ["Title,Highlight", 'Salt Roads,"Late, again."']],
+  ["empty rows", ["", "Highlight,Title", ",", '"Late, again.",Salt Roads', "", " , ,"]],
+  ["a title above the header", ["Highlight", "", "Highlight;Title", "Late, again.;Salt Roads"]],
+])("%s: the result equals that of the plain file", (_, lines) => {
+  expect(parseLines(...lines)).toEqual(parseLines("Highlight,Title", '"Late, again.",Salt Roads'));
+});
+
+test.each([
+  ["page", "12", "12"],
+  ["page", "xii", "xii"],
+  ["location", "1300.0", "Loc 1300"],
+  ["Location", '"1,300"', "Loc 1300"],
+  ["order", "3", null],
+  ["offset", "5120", null],
+  ["", "0", null],
+])("location type %j with value %s gives the label %j", (type, location, pageLabel) => {
+  const { highlights } = parseLines("Highlight,Location Type,Location", `a,${type},${location}`);
+
+  expect(highlights).toMatchObject([{ pageLabel }]);
+});
+
+test("one unambiguous date settles the day and month order of the column", () => {
+  const { highlights } = parseLines("Highlight,Date", "a,01/02/2024", "b,25/02/2024");
+
+  expect(highlights[0]?.createdAt).toEqual(new Date(2024, 1, 1));
+});
+
+test.each([
+  [",Salt Roads", "emptyText"],
+  ["Late, again.,Salt Roads", "extraCells"],
+  ['"Late,Salt Roads', "unbalancedQuotes"],
+])("skips the row %s as %s and keeps the others", (row, reason) => {
+  expect(parseLines("Highlight,Title", "Tide.,Salt Roads", row)).toMatchObject({
+    highlights: [{ text: "Tide." }],
+    skippedEntries: [{ entryNumber: 2, reason }],
+  });
+});
+
+test("reports a file that has no Highlight column", () => {
+  expect(parseLines("Title,Author", "Salt Roads,Mira Okafor")).toMatchObject({
+    highlights: [],
+    skippedEntries: [{ reason: "missingHighlightColumn" }],
+  });
+});
