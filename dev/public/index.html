@@ -1,0 +1,38 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Keepline preview</title>
+    <link rel="icon" href="/favicon.svg" />
+    <style>
+      /* The app fills the window: menus and sheets are positioned in window coordinates. */
+      html,
+      body,
+      #root {
+        height: 100%;
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: none;
+        -webkit-font-smoothing: antialiased;
+        -webkit-tap-highlight-color: transparent;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+      /* A multiline TextInput grows with its content on a phone. */
+      textarea {
+        field-sizing: content;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
