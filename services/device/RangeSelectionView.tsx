@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import {
   Platform,
   StyleSheet,
@@ -18,7 +18,7 @@ function getPlatformProps(selectionColor: string): TextInputProps {
   // iOS selects text in a non-editable input, and derives the background from the handle colour.
   if (Platform.OS === "ios") return { editable: false, selectionColor };
 
-  // Android disables a non-editable input, selection included. It stays editable without a keyboard.
+  // Android cannot select in a non-editable input, so it stays editable without a keyboard.
   return {
     showSoftInputOnFocus: false,
     autoCorrect: false,
@@ -40,6 +40,16 @@ export function RangeSelectionView({
   selectionColor,
 }: RangeSelectionViewProps): ReactElement {
   const [revertCount, setRevertCount] = useState(0);
+  // The parent renders again for every step of a dragged selection handle.
+  const spans = useMemo(
+    () =>
+      splitByRanges(text, highlightRanges).map((segment) => (
+        <Text key={segment.start} style={segment.isInRange && { backgroundColor: highlightColor }}>
+          {segment.text}
+        </Text>
+      )),
+    [text, highlightRanges, highlightColor],
+  );
 
   function handleSelectionChange(event: TextInputSelectionChangeEvent): void {
     const { start, end } = event.nativeEvent.selection;
@@ -65,11 +75,7 @@ export function RangeSelectionView({
       onSelectionChange={handleSelectionChange}
       style={[styles.input, textStyle]}
     >
-      {splitByRanges(text, highlightRanges).map((segment) => (
-        <Text key={segment.start} style={segment.isInRange && { backgroundColor: highlightColor }}>
-          {segment.text}
-        </Text>
-      ))}
+      {spans}
     </TextInput>
   );
 }

@@ -10,7 +10,7 @@ export function createTemporaryFile(fileName: string): File {
   const directory = new Directory(getTemporaryRoot(), randomUUID());
   directory.create({ intermediates: true });
   // `new File(directory, fileName)` leaves [ ] and | unescaped, which Android's URI parser rejects.
-  return new File(directory.uri + encodeURIComponent(fileName));
+  return new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
 }
 
 /** For clean-up, whose failure must not replace the result or the error of the operation. */
