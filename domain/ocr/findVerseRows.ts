@@ -3,8 +3,8 @@ import { listPairs, splitWhere } from "./sequences";
 import type { TextRow } from "./types";
 import { endsSentence, startsInLowerCase } from "./typography";
 
-/** Stanzas, and a poem quoted in prose, are set off by at least this many line pitches. */
-const MIN_STANZA_SPACING_RATIO = 1.3;
+/** Stanzas, and a poem quoted in prose, are set off by at least this many line sizes. */
+const MIN_STANZA_SPACE = 0.45;
 /** The count and fraction of mid-sentence line breaks that must show each sign of verse. */
 const CAPITALIZATION_THRESHOLD = { count: 2, fraction: 0.75 };
 const EARLY_BREAK_THRESHOLD = { count: 3, fraction: 0.4 };
@@ -15,7 +15,7 @@ const MIN_OVERFLOW_INDENT = 0.5;
 
 /** Returns the rows of `column` that start a line of verse. */
 export function findVerseRows(column: readonly TextRow[]): TextRow[] {
-  const stanzas = splitWhere(column, (_, row) => row.spacingRatio >= MIN_STANZA_SPACING_RATIO);
+  const stanzas = splitWhere(column, (_, row) => row.spaceBefore >= MIN_STANZA_SPACE);
   // A short stanza is little evidence alone, so the column is tested as a whole too.
   const verseRows = new Set([column, ...stanzas].flatMap(listVerseStarts));
   return column.filter((row) => verseRows.has(row));
@@ -25,7 +25,7 @@ function listVerseStarts(rows: readonly TextRow[]): TextRow[] {
   if (isJustified(rows)) return [];
   const pairs = listPairs(rows);
   const midSentencePairs = pairs.filter(
-    ([row, nextRow]) => !endsSentence(row.text) && nextRow.spacingRatio < MIN_STANZA_SPACING_RATIO,
+    ([row, nextRow]) => !endsSentence(row.text) && nextRow.spaceBefore < MIN_STANZA_SPACE,
   );
   const meetsThreshold = (count: number, threshold: { count: number; fraction: number }): boolean =>
     count >= Math.max(threshold.count, midSentencePairs.length * threshold.fraction);

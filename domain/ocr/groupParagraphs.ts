@@ -4,18 +4,27 @@ import { splitWhere } from "./sequences";
 import type { TextRow } from "./types";
 import { endsSentence, startsInLowerCase } from "./typography";
 
-/** In line sizes. */
+/** The break between two consecutive rows. */
+interface RowBreak {
+  previous: TextRow;
+  next: TextRow;
+  /** True if `previous` is the first row of its paragraph. */
+  followsFirstRow: boolean;
+  /** True if `previous` stops before the right margin of justified text. */
+  endsShort: boolean;
+}
+
+// All distances are in line sizes.
 const MIN_INDENT = 0.5;
 const MIN_JUSTIFIED_TRAILING_SPACE = 0.8;
-
-/** Evidence that ends a paragraph: spacing in line pitches and spare space in line sizes. */
-const AFTER_PUNCTUATION = { spacingRatio: 1.25, spareSpace: 0.7 };
-const WITHOUT_PUNCTUATION = { spacingRatio: 1.6, spareSpace: 2.5 };
+const AFTER_SENTENCE = { minSpaceBefore: 0.4, minSpareSpace: 0.7 };
+const MID_SENTENCE = { minSpaceBefore: 0.9, minSpareSpace: 2.5 };
+const HEADING = { minSpaceAfter: 0.4, minUnusedWidth: 8 };
 
 /** Besides a sentence's end: an introduction, an interruption or a note reference. */
 const OTHER_PARAGRAPH_END = /([:：—―]["”’]?|[.!?]["”’]?[\d*†]+)$/;
-const CLOSING_QUOTE = /["'”’」』]$/;
-const OPENING_QUOTE = /^["'“‘「『]/;
+/** Matches a row's last character followed by the next row's first. */
+const SPEAKER_CHANGE = /^(["'”’]["'“‘]|[。」]「)$/;
 const LIST_BULLET = /^[•●■◆▪]/;
 
 /** Groups the rows of `columns` into paragraphs. A paragraph may continue in the next column. */
@@ -23,39 +32,55 @@ export function groupParagraphs(columns: readonly TextRow[][]): string[][] {
   const rows = columns.flat();
   const verseRows = new Set(columns.flatMap(findVerseRows));
   const isPageJustified = isJustified(rows);
-  const paragraphs = splitWhere(rows, (previous, row, paragraph) => {
-    if (verseRows.has(row) || LIST_BULLET.test(row.text)) return true;
-    const hasPunctuation = endsSentence(previous.text) || OTHER_PARAGRAPH_END.test(previous.text);
-    if (startsInLowerCase(row.text)) {
-      return hasPunctuation && isSetApart(previous, row, WITHOUT_PUNCTUATION);
-    }
+  const paragraphs = splitWhere(rows, (previous, next, paragraph) => {
     const endsShort = isPageJustified && previous.trailingSpace > MIN_JUSTIFIED_TRAILING_SPACE;
-    if (!hasPunctuation) {
-      const isFurtherIndented = row.indent - previous.indent > MIN_INDENT;
-      return isSetApart(previous, row, WITHOUT_PUNCTUATION) || (endsShort && isFurtherIndented);
-    }
-    if (isSetApart(previous, row, AFTER_PUNCTUATION) || isSpeakerChange(previous, row)) return true;
-    // A block quotation or a hanging indent also indents the rows after its first.
-    const isIndentedBlock =
-      paragraph.length > 1 &&
-      previous.indent > MIN_INDENT &&
-      Math.abs(row.indent - previous.indent) < MIN_INDENT;
-    return !isIndentedBlock && (row.indent > MIN_INDENT || endsShort);
+    const followsFirstRow = paragraph.length === 1;
+    return verseRows.has(next) || isParagraphBreak({ previous, next, followsFirstRow, endsShort });
   });
   return paragraphs.map((paragraph) => paragraph.map((row) => row.text));
 }
 
-function isSetApart(
-  previous: TextRow,
-  row: TextRow,
-  threshold: { spacingRatio: number; spareSpace: number },
-): boolean {
+function isParagraphBreak(rowBreak: RowBreak): boolean {
+  const { previous, next } = rowBreak;
+  if (LIST_BULLET.test(next.text) || followsHeading(rowBreak)) return true;
+  const hasPunctuation = endsSentence(previous.text) || OTHER_PARAGRAPH_END.test(previous.text);
+  if (startsInLowerCase(next.text)) return hasPunctuation && hasSpace(rowBreak, MID_SENTENCE);
+  return hasPunctuation ? isBreakAfterSentence(rowBreak) : isBreakInMidSentence(rowBreak);
+}
+
+function followsHeading({ previous, next }: RowBreak): boolean {
+  const unusedWidth = previous.indent + measureSpareSpace(previous, next);
   return (
-    row.spacingRatio >= threshold.spacingRatio ||
-    measureSpareSpace(previous, row) >= threshold.spareSpace
+    next.spaceBefore >= HEADING.minSpaceAfter && unusedWidth - next.indent >= HEADING.minUnusedWidth
   );
 }
 
-function isSpeakerChange(previous: TextRow, row: TextRow): boolean {
-  return CLOSING_QUOTE.test(previous.text) && OPENING_QUOTE.test(row.text);
+function isBreakAfterSentence(rowBreak: RowBreak): boolean {
+  const { previous, next, followsFirstRow, endsShort } = rowBreak;
+  if (hasSpace(rowBreak, AFTER_SENTENCE)) return true;
+  if (SPEAKER_CHANGE.test(previous.text.slice(-1) + next.text.charAt(0))) return true;
+  // A block quotation or a hanging indent also indents the rows after its first.
+  const continuesIndentedBlock =
+    !followsFirstRow &&
+    previous.indent > MIN_INDENT &&
+    Math.abs(next.indent - previous.indent) < MIN_INDENT;
+  return !continuesIndentedBlock && (next.indent > MIN_INDENT || endsShort);
+}
+
+/** Finds a break after a heading, or after a period that the recogniser missed. */
+function isBreakInMidSentence(rowBreak: RowBreak): boolean {
+  const { previous, next, endsShort } = rowBreak;
+  return (
+    hasSpace(rowBreak, MID_SENTENCE) || (endsShort && next.indent - previous.indent > MIN_INDENT)
+  );
+}
+
+function hasSpace(
+  { previous, next }: RowBreak,
+  threshold: { minSpaceBefore: number; minSpareSpace: number },
+): boolean {
+  return (
+    next.spaceBefore >= threshold.minSpaceBefore ||
+    measureSpareSpace(previous, next) >= threshold.minSpareSpace
+  );
 }

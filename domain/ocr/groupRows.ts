@@ -1,4 +1,4 @@
-import { getCenterX, getOverlap, getTypicalValue, getWidth, listLongLines } from "./lineGeometry";
+import { getCenterX, getOverlap, getTypicalValue, getWidth } from "./lineGeometry";
 import { splitWhere } from "./sequences";
 import type { LayoutLine } from "./types";
 
@@ -11,13 +11,12 @@ const MIN_SLOPE_WIDTH = 6;
 
 /** Orders the lines of `column` from the top, and groups the parts of each printed line. */
 export function groupRows(column: readonly LayoutLine[], lineSize: number): LayoutLine[][] {
-  const longLines = listLongLines(column);
+  const longLines = column.filter((line) => getWidth(line) >= MIN_SLOPE_WIDTH * lineSize);
   const columnCenterX = getTypicalValue(column, getCenterX);
   // On a curled page, lines are comparable only at a common x.
   const positions = column
     .map((line) => {
-      const { slope } =
-        getWidth(line) >= MIN_SLOPE_WIDTH * lineSize ? line : findNearestLine(line, longLines);
+      const { slope } = longLines.includes(line) ? line : findNearestLine(line, longLines);
       return { line, y: line.centerY + slope * (columnCenterX - getCenterX(line)) };
     })
     .sort((a, b) => a.y - b.y);

@@ -1,9 +1,11 @@
 /** Endings that never follow a compound's hyphen: "self-ish", "ill-ness". */
-const SUFFIX = /^(ings?|ed|er|ers|est|ish\w*|ness|less\w*|ly|ful|ments?|tions?|able|ton|ham|dom)$/;
+const SUFFIX = /^(ings?|ed|er|ers|est|ish\w*|ness|less\w*|ly|ful\w*|ments?|tions?|able)$/;
 const COMPOUND_FIRST_PART =
   /^(self|well|ill|half|quasi|twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)$/;
 const COMPOUND_LAST_PART =
   /^(shaped|looking|eyed|haired|faced|fashioned|natured|tempered|humou?red|minded|colou?red|based|known|called|class|century)$/;
+/** A lower-case gerund, as in "dressing-table". Names such as "Washing-ton" are one word. */
+const GERUND = /^[a-z]*[aeiouy][a-z]*ing$/;
 const FRACTION = /^(one|two|three|four|five)-(half|(third|quarter|fourth|fifth)s?)$/;
 /** Prefixes that form one word with a COMPOUND_LAST_PART: "overlooking", "unknown". */
 const PREFIX = /^(un|re|de|dis|mis|pre|sur|ef|out|over|under|sub)$/;
@@ -30,6 +32,7 @@ export function isCompoundWord(firstPart: string, lastPart: string, contextText:
   return (
     COMPOUND_FIRST_PART.test(first) ||
     COMPOUND_LAST_PART.test(last) ||
+    GERUND.test(firstPart) ||
     FRACTION.test(hyphenatedWord)
   );
 }

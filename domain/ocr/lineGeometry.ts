@@ -1,9 +1,6 @@
 import { getWeightedMedian } from "./statistics";
 import type { LayoutLine } from "./types";
 
-/** A line is long from this fraction of the typical line's width. */
-const LONG_LINE_RATIO = 0.65;
-
 export function getWidth(line: LayoutLine): number {
   return line.right - line.left;
 }
@@ -41,10 +38,4 @@ export function getTypicalValue(
   return getWeightedMedian(
     lines.map((line) => ({ value: getValue(line), weight: getWidth(line) })),
   );
-}
-
-/** Returns the lines that are long enough to show where the body text lies. */
-export function listLongLines(lines: readonly LayoutLine[]): LayoutLine[] {
-  const minWidth = getTypicalValue(lines, getWidth) * LONG_LINE_RATIO;
-  return lines.filter((line) => getWidth(line) >= minWidth);
 }

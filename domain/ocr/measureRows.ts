@@ -22,7 +22,7 @@ const MIN_SLANT_SAMPLE_COUNT = 10;
 /** The fraction of rows that may extend past a margin, through specks read as text. */
 const MARGIN_QUANTILE = 0.08;
 /** Below the median, so that paragraph spacing does not count as the line pitch. */
-const PITCH_QUANTILE = 0.3;
+const PITCH_QUANTILE = 0.25;
 /** The pitch is measured over this many rows on each side, because perspective changes it. */
 const PITCH_WINDOW = 6;
 
@@ -40,13 +40,13 @@ export function measureRows(rows: readonly LayoutLine[][], lineSize: number): Te
   });
   const indents = measureInsets(boxes.map(({ left, y }) => ({ x: left, y })));
   const trailingSpaces = measureInsets(boxes.map(({ right, y }) => ({ x: -right, y })));
-  const spacingRatios = measureSpacingRatios(boxes.map(({ y }) => y));
+  const extraSpaces = measureExtraSpaces(boxes.map(({ y }) => y));
   return boxes.map(({ text, left, right }, index) => ({
     text,
     width: right - left,
     indent: indents[index] ?? 0,
     trailingSpace: trailingSpaces[index] ?? 0,
-    spacingRatio: spacingRatios[index - 1] ?? 1,
+    spaceBefore: extraSpaces[index - 1] ?? 0,
   }));
 }
 
@@ -61,13 +61,13 @@ function measureInsets(points: EdgePoint[]): number[] {
   return positions.map((position) => position - margin);
 }
 
-function measureSpacingRatios(rowPositions: number[]): number[] {
+function measureExtraSpaces(rowPositions: number[]): number[] {
   const distances = listPairs(rowPositions).map(([y, nextY]) => nextY - y);
   return distances.map((distance, index) => {
     const nearbyDistances = distances.slice(
       Math.max(0, index - PITCH_WINDOW),
       index + PITCH_WINDOW + 1,
     );
-    return distance / getQuantile(nearbyDistances, PITCH_QUANTILE);
+    return distance - getQuantile(nearbyDistances, PITCH_QUANTILE);
   });
 }

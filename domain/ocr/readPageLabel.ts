@@ -1,21 +1,22 @@
 import { isDeviceStatus } from "./isDeviceStatus";
 import { parseRomanNumeral } from "./romanNumerals";
 
-const EBOOK_LOCATION = /(?:\bloc(?:ation)?\.?|位置\s?(?:No\.?)?):?\s?(\d[\d,]{0,8})/i;
-const EXPLICIT_PAGE = /^(?:page|p\.) ?(\d{1,4})\b|^(\d{1,4}) ?(?:(?:of|\/) ?\d|ページ|頁)/i;
+const EBOOK_LOCATION = /(?:\b(?:Loc|LOC|Location)\.?|位置 ?(?:No\.?)?):? ?(\d[\d,]{0,8})/;
+/** "Page 83", "p. 83", "83 of 312", "83/312" or "83ページ", with any reading progress after it. */
+const EXPLICIT_PAGE =
+  /^(?:page |p\. ?|(?=\d+ ?(?:of|\/|ページ|頁)))(\d{1,4})(?:of|ページ|頁|[\d /%•・])*$/i;
 /** One token with optional ornaments: "83", "- 83 -", "[xii]". */
 const ORNAMENTED_TOKEN = /^[-–—―ー~·•・|[( ]*(\w+)[-–—―ー~·•・|\]) ]*$/;
 /** A number after one of these words belongs to the title. */
-const SECTION_NUMBER = /\b(chapter|chap|part|book|volume|vol|section|canto|act|scene)\.? \w+/gi;
+const SECTION_NUMBER =
+  /\b(chapter|chap|part|book|volume|vol|section|canto|act|scene|sonnet|psalm|figure|fig|table)\.? \w+/gi;
 
 /** Returns the label of a line that holds only a page number or an e-book position. */
 export function parseStandaloneLabel(text: string): string | null {
   const normalizedText = text.normalize("NFKC");
   const location = EBOOK_LOCATION.exec(normalizedText)?.[1];
   if (location) return `Loc ${location.replaceAll(",", "")}`;
-  const explicitPage = EXPLICIT_PAGE.exec(normalizedText);
-  const token =
-    explicitPage?.[1] ?? explicitPage?.[2] ?? ORNAMENTED_TOKEN.exec(normalizedText)?.[1];
+  const token = (EXPLICIT_PAGE.exec(normalizedText) ?? ORNAMENTED_TOKEN.exec(normalizedText))?.[1];
   return token && (isArabicPageNumber(token) || isRomanPageNumber(token)) ? token : null;
 }
 
@@ -43,7 +44,8 @@ export function readPageLabel(marginTexts: readonly string[]): string | null {
     const facingLabel = labels.find((other) => getPageValue(other) === getPageValue(label) + 1);
     if (facingLabel) return `${label}-${facingLabel}`;
   }
-  return labels[0] ?? null;
+  // A speck is often misread as "i" or "l", so a label with digits takes priority.
+  return labels.find((label) => /\d/.test(label)) ?? labels[0] ?? null;
 }
 
 function isArabicPageNumber(token: string): boolean {

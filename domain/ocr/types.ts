@@ -47,6 +47,12 @@ export interface TextRow {
   indent: number;
   /** Distance to the column's right margin. */
   trailingSpace: number;
-  /** Distance from the previous row as a multiple of the line pitch; 1 for a column's first row. */
-  spacingRatio: number;
+  /** Distance from the previous row beyond the line pitch; 0 for a column's first row. */
+  spaceBefore: number;
+}
+
+/** The lines above and below the body, each from left to right. */
+export interface Margins {
+  header: LayoutLine[];
+  footer: LayoutLine[];
 }

@@ -1,3 +1,4 @@
+import { containsJapanese } from "@/domain/ocr/typography";
 import type { TextRange } from "@/domain/text/types";
 
 /** A run of terminators with its closing marks and any note reference, or a run of line breaks. */
@@ -14,7 +15,6 @@ const INITIAL = /(^|[\s.("“‘-])\p{Lu}$/u;
 const PRONOUN_I = /(^|[\s"“‘])(\p{Ll}\S*|And|Nor|Not|Or)\sI$/u;
 const LIST_NUMBER = /(^|\n)\s*\d{1,3}$/;
 
-const JAPANESE_CHARACTER = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
 /** A particle that attaches a quotation to its sentence: 「はい。」と答えた。 */
 const QUOTATIVE_PARTICLE = /^(と(?!ころ[がで]|ても|にかく|うとう|きどき|つぜん)|って|など|[、，])/;
 const LOWER_CASE_START = /^[(—–-]?\s?\p{Ll}/u;
@@ -63,7 +63,7 @@ function isSentenceEnd(
   after: string,
 ): boolean {
   const nextText = after.trimStart();
-  const isJapanese = JAPANESE_CHARACTER.test(before.slice(-1) + terminator);
+  const isJapanese = containsJapanese(before.slice(-1) + terminator);
   if (isJapanese && /[^.…]/.test(terminator)) {
     if (terminator === "．" && /[\d０-９]/.test(before.slice(-1))) return false;
     const canBeQuoted = closingMarks !== "" || /[!?！？]/.test(terminator);
@@ -100,5 +100,5 @@ function isHardWrapped(line: string, nextLine: string): boolean {
 }
 
 function measureColumnWidth(line: string): number {
-  return JAPANESE_CHARACTER.test(line) ? line.length * 2 : line.length;
+  return containsJapanese(line) ? line.length * 2 : line.length;
 }
