@@ -3,6 +3,7 @@ import type { StyleProp, TextStyle, View, ViewStyle } from "react-native";
 
 import type { BookHit } from "@/domain/book/types";
 import type { OcrPage } from "@/domain/ocr/types";
+import type { Appearance } from "@/domain/settings/types";
 import type { TextRange } from "@/domain/text/types";
 
 export type SqlValue = string | number | Uint8Array | null;
@@ -115,7 +116,9 @@ export interface Haptics {
   playFeedback(kind: "impact" | "selection" | "success"): void;
 }
 
+/** Single use: `readBytes` or `BackupStore.openCopy` releases the picker's copy on iOS. */
 export interface PickedFile {
+  /** Often an opaque id on Android, so it does not tell the file's format. */
   name: string;
   uri: string;
   byteCount: number;
@@ -171,6 +174,8 @@ export interface Services {
   /** BCP 47 tags in the user's order of preference. */
   getSystemLanguageTags(): string[];
   hideSplashScreen(): void;
+  /** Makes the keyboard, system pickers and selection menus follow the app's appearance. */
+  setNativeAppearance(appearance: Appearance): void;
   openSystemSettings(): Promise<void>;
   backupStore: BackupStore;
   bookSearch: BookSearch;

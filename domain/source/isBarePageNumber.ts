@@ -1,0 +1,6 @@
+const BARE_PAGE_NUMBER = /^(\d+|[ivxlc]+)(\s*[-–,]\s*(\d+|[ivxlc]+))*$/i;
+
+/** Whether `pageLabel` reads well after "p.": "83", "xii" and "12-13" do, "Loc 2851" does not. */
+export function isBarePageNumber(pageLabel: string): boolean {
+  return BARE_PAGE_NUMBER.test(pageLabel.normalize("NFKC"));
+}

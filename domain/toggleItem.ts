@@ -1,0 +1,4 @@
+/** Removes `item` when `items` has it, and otherwise appends it. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
