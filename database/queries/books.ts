@@ -1,0 +1,64 @@
+import { count, eq } from "drizzle-orm";
+
+import { books, phrases, sources } from "@/database/schema";
+import type { Book, QueryHandle } from "@/database/types";
+
+import { insertRows } from "./sqlHelpers";
+
+export type NewBook = typeof books.$inferInsert;
+export type BookSummary = Pick<Book, "id" | "title" | "author" | "thumbnailPath">;
+
+export interface BookWithCount extends BookSummary {
+  phraseCount: number;
+}
+
+export const bookSummaryColumns = {
+  id: books.id,
+  title: books.title,
+  author: books.author,
+  thumbnailPath: books.thumbnailPath,
+};
+
+export function insertBooks(handle: QueryHandle, newBooks: readonly NewBook[]): Promise<void> {
+  return insertRows(handle, books, newBooks);
+}
+
+export async function getBook(handle: QueryHandle, bookId: string): Promise<Book | null> {
+  const [book] = await handle.select().from(books).where(eq(books.id, bookId));
+  return book ?? null;
+}
+
+export function listBooks(handle: QueryHandle): Promise<Book[]> {
+  return handle.select().from(books);
+}
+
+export function listBooksWithCounts(handle: QueryHandle): Promise<BookWithCount[]> {
+  return handle
+    .select({ ...bookSummaryColumns, phraseCount: count(phrases.sourceId) })
+    .from(books)
+    .leftJoin(sources, eq(sources.bookId, books.id))
+    .leftJoin(phrases, eq(phrases.sourceId, sources.id))
+    .groupBy(books.id);
+}
+
+export async function countPhrasesOfBook(handle: QueryHandle, bookId: string): Promise<number> {
+  const [row] = await handle
+    .select({ phraseCount: count() })
+    .from(sources)
+    .innerJoin(phrases, eq(phrases.sourceId, sources.id))
+    .where(eq(sources.bookId, bookId));
+  return row?.phraseCount ?? 0;
+}
+
+export async function updateBook(
+  handle: QueryHandle,
+  bookId: string,
+  changes: Partial<Book>,
+): Promise<void> {
+  await handle.update(books).set(changes).where(eq(books.id, bookId));
+}
+
+/** The book's sources stay, with `bookId` set to null. */
+export async function deleteBook(handle: QueryHandle, bookId: string): Promise<void> {
+  await handle.delete(books).where(eq(books.id, bookId));
+}
