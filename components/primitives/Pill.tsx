@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Chip } from "react-native-paper";
+
+import { radius, size, spacing, typography, useColors } from "@/theme";
+
+import { ColorDot } from "./ColorDot";
+import { Icon, type IconName } from "./Icon";
+
+const HIT_SLOP = (size.touchTarget - size.pill) / 2;
+
+interface PillProps {
+  label: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  icon?: IconName;
+  dotColor?: string;
+}
+
+export function Pill({
+  label,
+  onPress,
+  isSelected = false,
+  icon,
+  dotColor,
+}: PillProps): ReactElement {
+  const colors = useColors();
+  const contentColor = isSelected ? "onPrimary" : "textPrimary";
+
+  function renderLeading(): ReactElement {
+    return (
+      <View style={styles.leading}>
+        {icon && <Icon name={icon} size={16} color={contentColor} />}
+        {dotColor && <ColorDot color={isSelected ? colors.onPrimary : dotColor} />}
+      </View>
+    );
+  }
+
+  return (
+    <Chip
+      accessibilityLabel={label}
+      selected={isSelected}
+      showSelectedCheck={false}
+      icon={icon || dotColor ? renderLeading : undefined}
+      hitSlop={HIT_SLOP}
+      onPress={() => onPress()}
+      style={[
+        styles.pill,
+        { backgroundColor: isSelected ? colors.primary : colors.controlBackground },
+      ]}
+      textStyle={[styles.label, { color: colors[contentColor] }]}
+    >
+      {label}
+    </Chip>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: radius.round, borderWidth: 0 },
+  leading: { marginLeft: spacing.xs + spacing.xxs },
+  label: { ...typography.pill, marginVertical: (size.pill - typography.pill.lineHeight) / 2 },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/primitives/AppText";
+import { createStylesHook, radius, spacing, useColors } from "@/theme";
+
+/** Covers its parent and blocks touches during a short operation. */
+export function BusyOverlay({ label }: { label: string }): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View accessibilityViewIsModal style={styles.overlay}>
+      <View accessible role="alert" style={styles.panel}>
+        <ActivityIndicator size="large" color={colors.primary} />
+        <AppText variant="label">{label}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: colors.backdrop,
+  },
+  panel: {
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+}));

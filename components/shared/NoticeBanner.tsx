@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text, type StyleProp, type ViewStyle } from "react-native";
+import { Banner } from "react-native-paper";
+
+import { radius, size, spacing, tintColor, typography, useColors } from "@/theme";
+
+interface NoticeBannerProps {
+  message: string;
+  tone?: "information" | "warning";
+  actions?: readonly { label: string; onPress: () => void }[];
+  style?: StyleProp<ViewStyle>;
+}
+
+export function NoticeBanner({
+  message,
+  tone = "information",
+  actions = [],
+  style,
+}: NoticeBannerProps): ReactElement {
+  const colors = useColors();
+  const backgroundColor =
+    tone === "warning" ? tintColor(colors.highlight, 0.4) : tintColor(colors.primary, 0.1);
+  const bannerActions = actions.map(({ label, onPress }) => ({
+    label,
+    onPress: () => onPress(),
+    textColor: colors.textPrimary,
+    labelStyle: typography.pill,
+    style: styles.action,
+    contentStyle: styles.actionContent,
+  }));
+
+  return (
+    <Banner
+      visible
+      elevation={0}
+      actions={bannerActions}
+      style={[styles.banner, { backgroundColor }, style]}
+      contentStyle={styles.content}
+    >
+      <Text style={typography.smallBody}>{message}</Text>
+    </Banner>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: radius.menu },
+  // Negative margins cancel Paper's own, which suit a full-width banner.
+  content: { marginTop: -spacing.md },
+  action: { marginTop: -spacing.md, marginRight: spacing.xs },
+  actionContent: { minHeight: size.touchTarget },
+});

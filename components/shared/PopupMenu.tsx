@@ -1,0 +1,116 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Animated,
+  StyleSheet,
+  useWindowDimensions,
+  type ScaledSize,
+  type ViewStyle,
+} from "react-native";
+import { Modal, Portal } from "react-native-paper";
+
+import { AppText } from "@/components/primitives/AppText";
+import { Icon, type IconName } from "@/components/primitives/Icon";
+import { Touchable } from "@/components/primitives/Touchable";
+import { createStylesHook, radius, shadow, spacing, tintColor } from "@/theme";
+import { useTransitionProgress } from "@/theme/motion";
+
+const CLEAR_BACKDROP_THEME = { colors: { backdrop: "transparent" } };
+
+export interface MenuItem {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  isDestructive?: boolean;
+}
+
+/** The edges of the button that opened the menu, from the top left of the window. */
+export interface MenuAnchor {
+  top: number;
+  bottom: number;
+  right: number;
+}
+
+interface PopupMenuProps {
+  /** The menu fades in once this is measured. */
+  anchor: MenuAnchor | null;
+  items: readonly MenuItem[];
+  onDismiss: () => void;
+}
+
+/** Opens towards the middle of the window, where there is more room. */
+function getPlacement(anchor: MenuAnchor, window: ScaledSize): ViewStyle {
+  const paddingRight = Math.max(window.width - anchor.right, spacing.md);
+  return anchor.top < window.height / 2
+    ? { justifyContent: "flex-start", paddingTop: anchor.bottom, paddingRight }
+    : { justifyContent: "flex-end", height: anchor.top, paddingRight };
+}
+
+export function PopupMenu({ anchor, items, onDismiss }: PopupMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const opacity = useTransitionProgress(anchor !== null);
+
+  function handleSelect(item: MenuItem): void {
+    onDismiss();
+    item.onPress();
+  }
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t("common.close")}
+        theme={CLEAR_BACKDROP_THEME}
+        style={[styles.modal, anchor && getPlacement(anchor, window)]}
+        contentContainerStyle={styles.surface}
+      >
+        <Animated.View role="menu" style={[styles.menu, { opacity }]}>
+          {items.map((item, index) => {
+            const color = item.isDestructive ? "error" : "textPrimary";
+            return (
+              <Touchable
+                key={item.label}
+                role="menuitem"
+                aria-label={item.label}
+                onPress={() => handleSelect(item)}
+                style={[styles.item, index > 0 && styles.divided]}
+              >
+                <AppText color={color} maxFontSizeMultiplier={1.4} style={styles.label}>
+                  {item.label}
+                </AppText>
+                <Icon name={item.icon} size={20} color={color} />
+              </Touchable>
+            );
+          })}
+        </Animated.View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  modal: { alignItems: "flex-end", marginTop: 0, marginBottom: 0 },
+  surface: { borderRadius: radius.menu },
+  menu: {
+    width: 232,
+    overflow: "hidden",
+    borderRadius: radius.menu,
+    backgroundColor: colors.raisedSurface,
+    boxShadow: shadow.high,
+  },
+  item: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  divided: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: tintColor(colors.textPrimary),
+  },
+  label: { flex: 1 },
+}));

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import { Dialog } from "react-native-paper";
+
+import { AppText } from "@/components/primitives/AppText";
+import { Button } from "@/components/primitives/Button";
+import { useDialogStore } from "@/stores/dialogStore";
+import { createStylesHook, radius, spacing } from "@/theme";
+
+export function DialogHost(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { request, isVisible, closeDialog } = useDialogStore();
+
+  return (
+    <Dialog
+      testID="dialog"
+      visible={isVisible}
+      onDismiss={() => closeDialog(null)}
+      style={styles.dialog}
+    >
+      <ScrollView
+        role="alertdialog"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <AppText role="heading" variant="heading" isCentered numberOfLines={4}>
+          {request?.title}
+        </AppText>
+        <AppText color="textSecondary" isCentered style={styles.message}>
+          {request?.message}
+        </AppText>
+        {request?.choices.map(({ label, variant }, index) => (
+          <Button key={label} label={label} variant={variant} onPress={() => closeDialog(index)} />
+        ))}
+        <Button
+          variant="text"
+          label={request?.dismissLabel ?? t("common.cancel")}
+          onPress={() => closeDialog(null)}
+        />
+      </ScrollView>
+    </Dialog>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  dialog: {
+    alignSelf: "center",
+    width: "86%",
+    maxWidth: 360,
+    maxHeight: "90%",
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  message: { marginBottom: spacing.md },
+}));
