@@ -1,0 +1,56 @@
+import { useMutation } from "@tanstack/react-query";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import { showErrorToast } from "@/stores/toastStore";
+
+import { isStorageFullError } from "./isStorageFullError";
+import { useLibrary } from "./LibraryContext";
+import type { Library } from "./types";
+import { useInvalidateLibrary } from "./useInvalidateLibrary";
+
+interface MutationOptions<Result> {
+  onSuccess?: (result: Result) => void;
+  /** Replaces the general message. Full storage always has its own. */
+  errorMessage?: string;
+}
+
+interface LibraryMutation<Input> {
+  /** Never rejects. It does nothing while a call is running, so a double tap writes once. */
+  run: (input: Input) => Promise<void>;
+  isRunning: boolean;
+}
+
+/** Runs a write, refreshes every screen after it, and tells the user when it fails. */
+export function useLibraryMutation<Input, Result>(
+  operation: (library: Library, input: Input) => Promise<Result>,
+  { onSuccess, errorMessage }: MutationOptions<Result> = {},
+): LibraryMutation<Input> {
+  const { t } = useTranslation();
+  const library = useLibrary();
+  const invalidateLibrary = useInvalidateLibrary();
+  // A second tap can arrive before React renders `isPending`.
+  const isRunningRef = useRef(false);
+
+  const mutation = useMutation({
+    mutationFn: (input: Input) => operation(library, input),
+    onSuccess: async (result) => {
+      onSuccess?.(result);
+      await invalidateLibrary();
+    },
+    onError: (error) => {
+      const message = errorMessage ?? t("common.writeError");
+      showErrorToast(isStorageFullError(error) ? t("common.storageFull") : message);
+    },
+  });
+
+  async function runOnce(input: Input): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    // onError has reported a rejection.
+    await mutation.mutateAsync(input).catch(() => undefined);
+    isRunningRef.current = false;
+  }
+
+  return { run: runOnce, isRunning: mutation.isPending };
+}

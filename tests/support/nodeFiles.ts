@@ -1,0 +1,58 @@
+import { randomUUID } from "node:crypto";
+import { statSync } from "node:fs";
+import { copyFile, readFile, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+
+import type { BackupFile, BackupStore, OutputDirectory, PickedFile } from "@/services/types";
+
+import { openNodeConnection } from "./openNodeConnection";
+
+// The file services on Node's file system, for tests and benchmarks. Here a URI is a file path.
+
+export function createPickedFile(filePath: string): PickedFile {
+  return {
+    name: path.basename(filePath),
+    uri: filePath,
+    byteCount: statSync(filePath).size,
+    readBytes: () => readFile(filePath),
+  };
+}
+
+export function createOutputDirectory(directoryPath: string): OutputDirectory {
+  return {
+    async writeText(fileName, text) {
+      await writeFile(path.join(directoryPath, fileName), text);
+      return fileName;
+    },
+    async copyFile(fileName, temporaryUri) {
+      await copyFile(temporaryUri, path.join(directoryPath, fileName));
+      return fileName;
+    },
+  };
+}
+
+function openBackupFile(filePath: string): BackupFile {
+  const connection = openNodeConnection(filePath);
+  return {
+    connection,
+    async saveCopy(directory, fileName) {
+      await connection.close();
+      return directory.copyFile(fileName, filePath);
+    },
+    async dispose() {
+      await connection.close();
+      await rm(filePath, { force: true });
+    },
+  };
+}
+
+export function createNodeBackupStore(cacheDirectory: string): BackupStore {
+  return {
+    createFile: async () => openBackupFile(path.join(cacheDirectory, randomUUID())),
+    async openCopy(pickedFile) {
+      const copyPath = path.join(cacheDirectory, randomUUID());
+      await copyFile(pickedFile.uri, copyPath);
+      return openBackupFile(copyPath);
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { render, screen } from "@testing-library/react-native";
+
+import { App } from "@/App";
+
+import { createTestLibrary, type TestLibrary } from "./createTestLibrary";
+import { createTestServices, type TestServices } from "./createTestServices";
+import { resetStores } from "./resetStores";
+
+/** Starts the app as a new process would, and waits for the tab bar. */
+export async function startApp(services: TestServices) {
+  resetStores();
+  render(<App services={services} />);
+  await screen.findByLabelText(/^(Tags|タグ)$/, { includeHiddenElements: true });
+}
+
+export async function restartApp(services: TestServices) {
+  screen.unmount();
+  await startApp(services);
+}
+
+/** Renders the real app. `prepare` seeds the library and configures the fakes first. */
+export async function renderApp(
+  prepare?: (library: TestLibrary, services: TestServices) => unknown,
+) {
+  const services = createTestServices();
+  const library = await createTestLibrary(services);
+  await prepare?.(library, services);
+  await startApp(services);
+  return { services, library };
+}
