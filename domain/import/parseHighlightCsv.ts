@@ -5,7 +5,7 @@ import { sanitizeText } from "@/domain/text/sanitizeText";
 import { type CsvHeader, findHeader } from "./csv/findHeader";
 import { createRecord, parseRecord } from "./csv/parseRecord";
 import { inferNumericDateOrder } from "./parseCalendarDate";
-import { createSkippedEntry } from "./skippedEntries";
+import { createEntryReport } from "./entryReports";
 import type { HighlightParseResult, SkipReason } from "./types";
 
 interface DataRow {
@@ -34,7 +34,7 @@ export function parseHighlightCsv(fileText: string): HighlightParseResult {
   records.forEach((record, index) => {
     const highlight = parseRecord(record, index + 1, dateOrder);
     const reason = rows[index]?.syntaxError ?? (highlight.text === "" ? "emptyText" : null);
-    if (reason) result.skippedEntries.push(createSkippedEntry(highlight, reason));
+    if (reason) result.skippedEntries.push(createEntryReport(highlight, reason));
     else result.highlights.push(highlight);
   });
   return result;

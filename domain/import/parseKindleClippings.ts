@@ -5,7 +5,7 @@ import { attachNotes } from "./kindle/attachNotes";
 import { findReplacements } from "./kindle/findReplacements";
 import { parseEntry } from "./kindle/parseEntry";
 import type { Clipping } from "./kindle/types";
-import { createSkippedEntry, sortByEntryNumber } from "./skippedEntries";
+import { createEntryReport, sortByEntryNumber } from "./entryReports";
 import type { Highlight, HighlightParseResult } from "./types";
 
 const ENTRY_SEPARATOR = /^[^\S\n]*={10}[^\S\n]*$/m;
@@ -35,7 +35,7 @@ export function parseKindleClippings(fileText: string): HighlightParseResult {
       .map((highlight) => createHighlight(highlight, notesByHighlight.get(highlight) ?? [])),
     skippedEntries: sortByEntryNumber([
       ...entries.filter((entry) => "reason" in entry),
-      ...[...replacements.keys()].map((outdated) => createSkippedEntry(outdated, "superseded")),
+      ...[...replacements.keys()].map((outdated) => createEntryReport(outdated, "superseded")),
       ...skippedNotes,
     ]),
   };

@@ -24,13 +24,15 @@ export type SkipReason =
   | "bookTitleTooLong"
   | "noteTooLong";
 
-export interface SkippedEntry {
+/** Why an entry is not imported as written, with enough of it for the user to recognise. */
+export interface EntryReport<Reason> {
   entryNumber: number;
-  reason: SkipReason;
-  /** With `text`, lets the user recognise the entry. */
+  reason: Reason;
   bookTitle: string | null;
   text: string;
 }
+
+export type SkippedEntry = EntryReport<SkipReason>;
 
 export interface HighlightParseResult {
   highlights: Highlight[];

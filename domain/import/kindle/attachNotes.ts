@@ -1,4 +1,4 @@
-import { createSkippedEntry } from "@/domain/import/skippedEntries";
+import { createEntryReport } from "@/domain/import/entryReports";
 import type { SkippedEntry } from "@/domain/import/types";
 
 import { hasNestedText } from "./findReplacements";
@@ -27,15 +27,14 @@ export function attachNotes(
   for (const note of notes) {
     const annotated = chooseHighlight(note, index.findOverlapping(note));
     if (!annotated) {
-      skippedNotes.push(createSkippedEntry(note, "noteWithoutHighlight"));
+      skippedNotes.push(createEntryReport(note, "noteWithoutHighlight"));
       continue;
     }
     const highlight = replacements.get(annotated) ?? annotated;
     const keptNotes: Clipping[] = [];
     // Editing a note appends it again, like resizing a highlight.
     for (const earlier of notesByHighlight.get(highlight) ?? []) {
-      if (hasNestedText(earlier, note))
-        skippedNotes.push(createSkippedEntry(earlier, "superseded"));
+      if (hasNestedText(earlier, note)) skippedNotes.push(createEntryReport(earlier, "superseded"));
       else keptNotes.push(earlier);
     }
     notesByHighlight.set(highlight, [...keptNotes, note]);

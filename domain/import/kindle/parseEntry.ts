@@ -1,4 +1,4 @@
-import { createSkippedEntry } from "@/domain/import/skippedEntries";
+import { createEntryReport } from "@/domain/import/entryReports";
 import type { SkippedEntry } from "@/domain/import/types";
 
 import { isMetadataLine, parseMetadataLine } from "./parseMetadataLine";
@@ -25,9 +25,9 @@ export function parseEntry(entryText: string, entryNumber: number): Clipping | S
     ...parseMetadataLine(metadataLine),
   };
 
-  if (clipping.kind === "bookmark") return createSkippedEntry(clipping, "bookmark");
+  if (clipping.kind === "bookmark") return createEntryReport(clipping, "bookmark");
   if (clipping.text !== "") return clipping;
-  return createSkippedEntry(clipping, body.trim() === "" ? "emptyText" : "clippingLimit");
+  return createEntryReport(clipping, body.trim() === "" ? "emptyText" : "clippingLimit");
 }
 
 /** A title may itself start with a dash, and an untitled document starts with its metadata. */
