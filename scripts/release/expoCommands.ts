@@ -7,10 +7,17 @@ const PREBUILD_INPUTS = ["app.config.ts", "package.json", "assets", "i18n/native
 // React Native ships the Hermes compiler for Linux as an x86-64 binary only.
 const HAS_HERMES_COMPILER = process.platform !== "linux" || process.arch === "x64";
 
-function runExpo(workingDirectory: string, commandArguments: string[]): void {
+/** Without LOG_EVENTS, the CLI writes its log under `workingDirectory`. */
+function runExpo(workingDirectory: string, logPath: string, commandArguments: string[]): void {
   execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...commandArguments], {
     cwd: workingDirectory,
-    env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    env: {
+      ...process.env,
+      CI: "1",
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      LOG_EVENTS: logPath,
+    },
     stdio: ["ignore", "ignore", "inherit"],
   });
 }
@@ -25,12 +32,12 @@ export function generateNativeProjects(outputDirectory: string): void {
     path.join(outputDirectory, "node_modules"),
     "junction",
   );
-  runExpo(outputDirectory, ["prebuild", "--no-install"]);
+  runExpo(outputDirectory, `${outputDirectory}.log`, ["prebuild", "--no-install"]);
 }
 
 export function exportBundles(outputDirectory: string): void {
   const bytecodeArguments = HAS_HERMES_COMPILER ? [] : ["--no-bytecode"];
-  runExpo(PROJECT_ROOT, [
+  runExpo(PROJECT_ROOT, `${outputDirectory}.log`, [
     "export",
     "--source-maps",
     "--output-dir",
