@@ -19,6 +19,8 @@
       }
       * {
         scrollbar-width: none;
+        /* View capture misplaces Japanese punctuation whose spacing is trimmed. */
+        text-spacing-trim: space-all;
         -webkit-font-smoothing: antialiased;
         -webkit-tap-highlight-color: transparent;
       }
