@@ -1,4 +1,5 @@
-export type ExportFormat = "markdown" | "csv";
+export const EXPORT_FORMATS = ["markdown", "csv"] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
 export interface ExportedPhrase {
   text: string;

@@ -24,7 +24,7 @@ function createPlan(
     entryNumber: index + 1,
     ...fields,
   }));
-  return planImport({ highlights, skippedEntries: [] }, books, phrases);
+  return planImport({ highlights, skippedEntries: [] }, { books, phrases, tagNames: ["Sea"] });
 }
 
 describe("books", () => {
@@ -93,6 +93,10 @@ describe("duplicates", () => {
 
     expect(plan.books).toMatchObject([{ highlights: [{ pageLabel: "90" }] }]);
   });
+});
+
+test("lists each tag that the library lacks once, ignoring case and width", () => {
+  expect(createPlan([{ tagNames: ["ＳＥＡ", "Time", "time"] }]).newTagNames).toEqual(["Time"]);
 });
 
 describe("length limits", () => {

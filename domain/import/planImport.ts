@@ -1,17 +1,17 @@
 import { groupBy } from "@/domain/groupBy";
+import { normalizeTagName } from "@/domain/tag/normalizeTagName";
 
 import { ExistingPhraseIndex } from "./plan/ExistingPhraseIndex";
 import { groupByBook } from "./plan/groupByBook";
 import { findSkipReason, listAdjustments, omitLongFields } from "./plan/lengthLimits";
-import type { ExistingBook, ExistingPhrase, ImportPlan, PlannedBook } from "./plan/types";
+import type { ImportPlan, LibraryContents, PlannedBook } from "./plan/types";
 import { createEntryReport, sortByEntryNumber } from "./entryReports";
 import type { Highlight, HighlightParseResult } from "./types";
 
 /** Decides which parsed highlights are new to the library, and in which book each belongs. */
 export function planImport(
   { highlights, skippedEntries }: HighlightParseResult,
-  existingBooks: readonly ExistingBook[],
-  existingPhrases: readonly ExistingPhrase[],
+  library: LibraryContents,
 ): ImportPlan {
   const storable = highlights.filter((highlight) => findSkipReason(highlight) === null);
   const oversizedEntries = highlights.flatMap((highlight) => {
@@ -19,8 +19,8 @@ export function planImport(
     return reason ? createEntryReport(highlight, reason) : [];
   });
 
-  const phraseIndex = new ExistingPhraseIndex(existingPhrases);
-  const books = groupByBook(storable.map(omitLongFields), existingBooks, phraseIndex)
+  const phraseIndex = new ExistingPhraseIndex(library.phrases);
+  const books = groupByBook(storable.map(omitLongFields), library.books, phraseIndex)
     .map((plannedBook) => removeDuplicates(plannedBook, phraseIndex))
     .filter((plannedBook) => plannedBook.highlights.length > 0);
   const planned = books.flatMap((plannedBook) => plannedBook.highlights);
@@ -28,6 +28,8 @@ export function planImport(
 
   return {
     books,
+    newTagNames: listNewTagNames(planned, library.tagNames),
+    bookCount: books.filter(({ book }) => book !== null).length,
     phraseCount: planned.length,
     duplicateCount: storable.length - planned.length,
     undatedCount: planned.filter(({ createdAt }) => createdAt === null).length,
@@ -44,8 +46,8 @@ function removeDuplicates(
   { book, highlights }: PlannedBook,
   phraseIndex: ExistingPhraseIndex,
 ): PlannedBook {
-  const distinct = [...groupBy(highlights, getContentKey).values()].flatMap((repeats) =>
-    repeats.slice(0, 1),
+  const distinct = keepFirstByKey(highlights, ({ text, pageLabel, note, tagNames }) =>
+    JSON.stringify([text, pageLabel, note, tagNames]),
   );
   return {
     book,
@@ -53,6 +55,17 @@ function removeDuplicates(
   };
 }
 
-function getContentKey({ text, pageLabel, note, tagNames }: Highlight): string {
-  return JSON.stringify([text, pageLabel, note, tagNames]);
+function listNewTagNames(
+  highlights: readonly Highlight[],
+  existingNames: readonly string[],
+): string[] {
+  const existingKeys = new Set(existingNames.map(normalizeTagName));
+  const names = new Set(highlights.flatMap(({ tagNames }) => tagNames));
+  return keepFirstByKey(names, normalizeTagName).filter(
+    (name) => !existingKeys.has(normalizeTagName(name)),
+  );
+}
+
+function keepFirstByKey<Item>(items: Iterable<Item>, getKey: (item: Item) => string): Item[] {
+  return [...groupBy(items, getKey).values()].flatMap((group) => group.slice(0, 1));
 }

@@ -2,6 +2,8 @@ import type { Clipping } from "./types";
 
 // A location is about 150 bytes, so this covers the longest text that a source can hold.
 const MAX_INDEXED_LOCATIONS = 1_000;
+// Keeps parsing linear when a converter gives every entry the same position.
+const MAX_NEIGHBOR_COUNT = 30;
 
 type Position = number | string | null;
 
@@ -9,13 +11,14 @@ type Position = number | string | null;
 export class PositionIndex {
   private readonly positionsByBook = new Map<string, Map<Position, Clipping[]>>();
 
+  /** Clippings must be added in file order. */
   add(clipping: Clipping): void {
     for (const bucket of this.getBuckets(clipping)) bucket.push(clipping);
   }
 
-  /** Returns at most the last `limit` clippings added at each of the clipping's positions. */
-  findOverlapping(clipping: Clipping, limit = Infinity): Clipping[] {
-    return [...new Set(this.getBuckets(clipping).flatMap((bucket) => bucket.slice(-limit)))];
+  findOverlapping(clipping: Clipping): Clipping[] {
+    const buckets = this.getBuckets(clipping);
+    return [...new Set(buckets.flatMap((bucket) => sliceAround(bucket, clipping.entryNumber)))];
   }
 
   private getBuckets(clipping: Clipping): Clipping[][] {
@@ -34,4 +37,16 @@ function listPositions({ locations, page }: Clipping): Position[] {
   if (!locations) return page?.split("-") ?? [null];
   const length = Math.min(locations.last - locations.first + 1, MAX_INDEXED_LOCATIONS);
   return Array.from({ length }, (_, offset) => locations.last - offset);
+}
+
+/** The clippings of `bucket` that are nearest in the file to `entryNumber`, by binary search. */
+function sliceAround(bucket: readonly Clipping[], entryNumber: number): Clipping[] {
+  let low = 0;
+  let high = bucket.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((bucket[middle]?.entryNumber ?? Infinity) < entryNumber) low = middle + 1;
+    else high = middle;
+  }
+  return bucket.slice(Math.max(0, low - MAX_NEIGHBOR_COUNT), low + MAX_NEIGHBOR_COUNT);
 }

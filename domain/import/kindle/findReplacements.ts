@@ -1,9 +1,6 @@
 import { PositionIndex } from "./PositionIndex";
 import type { Clipping } from "./types";
 
-// Keeps the search linear when a converter gives every highlight the same position.
-const MAX_CANDIDATES_PER_POSITION = 50;
-
 /**
  * A Kindle appends a new entry each time a highlight is resized and keeps the old ones.
  * Maps each outdated highlight to the last version of it in the file.
@@ -12,7 +9,7 @@ export function findReplacements(highlights: readonly Clipping[]): Map<Clipping,
   const replacements = new Map<Clipping, Clipping>();
   const index = new PositionIndex();
   for (const highlight of highlights) {
-    for (const earlier of index.findOverlapping(highlight, MAX_CANDIDATES_PER_POSITION)) {
+    for (const earlier of index.findOverlapping(highlight)) {
       if (!replacements.has(earlier) && isSameHighlight(earlier, highlight)) {
         replacements.set(earlier, highlight);
       }

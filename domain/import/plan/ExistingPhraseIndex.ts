@@ -1,3 +1,4 @@
+import { extractOpening } from "@/domain/import/extractOpening";
 import type { Highlight } from "@/domain/import/types";
 
 import type { ExistingPhrase, TargetBook } from "./types";
@@ -36,7 +37,7 @@ export class ExistingPhraseIndex {
     text: string,
     isMatch: (phrase: ExistingPhrase) => boolean,
   ): ExistingPhrase | undefined {
-    for (const phrase of this.phrasesByText.get(getTextKey(text)) ?? []) {
+    for (const phrase of this.phrasesByText.get(getTextKey(extractOpening(text))) ?? []) {
       if (isMatch(phrase)) return phrase;
     }
     return undefined;

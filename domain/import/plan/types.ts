@@ -14,6 +14,12 @@ export interface ExistingPhrase {
   createdAt: number;
 }
 
+export interface LibraryContents {
+  books: readonly ExistingBook[];
+  phrases: readonly ExistingPhrase[];
+  tagNames: readonly string[];
+}
+
 /** A book that receives highlights. `id` is null when the import has to create it. */
 export interface TargetBook extends Omit<ExistingBook, "id"> {
   id: string | null;
@@ -32,6 +38,8 @@ export type AdjustmentReason =
 /** What an import will do. The preview shows it and `importHighlights` carries it out. */
 export interface ImportPlan {
   books: PlannedBook[];
+  newTagNames: string[];
+  bookCount: number;
   phraseCount: number;
   duplicateCount: number;
   undatedCount: number;
