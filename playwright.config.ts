@@ -5,8 +5,8 @@ import { findChromium } from "./tests/e2e/support/findChromium";
 /** Not Metro's default, so that the tests can run beside `npm run dev`. */
 const PORT = 8097;
 /** The address of a running preview to use in place of starting one. */
-const { PREVIEW_URL } = process.env;
-const baseURL = PREVIEW_URL || `http://localhost:${PORT}`;
+const previewUrl = process.env.PREVIEW_URL;
+const baseURL = previewUrl || `http://localhost:${PORT}`;
 
 const devServer = {
   command: `npm run dev -- --port ${PORT}`,
@@ -20,7 +20,7 @@ const devServer = {
 export default defineConfig({
   testDir: "tests/e2e",
   globalSetup: require.resolve("./tests/e2e/support/buildBundles"),
-  webServer: PREVIEW_URL ? undefined : devServer,
+  webServer: previewUrl ? undefined : devServer,
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   // OCR occupies a core of its own.

@@ -5,13 +5,14 @@ const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chro
 
 /** Returns `CHROMIUM_PATH` when it is set, otherwise the first Chromium executable on `PATH`. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = "" }: Record<string, string | undefined> = process.env;
-  if (CHROMIUM_PATH) {
-    if (existsSync(CHROMIUM_PATH)) return CHROMIUM_PATH;
-    throw new Error(`No file exists at CHROMIUM_PATH=${CHROMIUM_PATH}`);
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (existsSync(configuredPath)) return configuredPath;
+    throw new Error(`No file exists at CHROMIUM_PATH=${configuredPath}`);
   }
 
-  const executablePath = PATH.split(path.delimiter)
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
+  const executablePath = directories
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidatePath) => existsSync(candidatePath));
   if (executablePath) return executablePath;
