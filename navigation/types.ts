@@ -7,8 +7,11 @@ import type {
 import type { BookHit } from "@/domain/book/types";
 import type { CopyrightNotice } from "@/domain/source/types";
 
-/** What a further photo does to the open draft. */
-export type DraftPhotoPurpose = "retake" | "nextPage";
+/** A further photo for the open draft. */
+export interface DraftPhoto {
+  purpose: "retake" | "nextPage";
+  uri: string;
+}
 
 /** The screens that have a book selector, and so can wait for a new book. */
 export type BookSelectorRoute = "SourceEditor" | "EditSource";
@@ -22,10 +25,14 @@ export type TabParamList = {
 /** `newBookId`, `capturedPhoto`, `coverPhotoUri` and `scannedIsbn` return a result to a screen. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Capture: { purpose: "newSource"; bookId?: string } | { purpose: DraftPhotoPurpose | "cover" };
+  Capture: { purpose: "newSource"; bookId?: string } | { purpose: DraftPhoto["purpose"] | "cover" };
   PhotoAccess: undefined;
-  SourceEditor: { newBookId?: string; capturedPhoto?: { purpose: DraftPhotoPurpose; uri: string } };
-  EditSource: { sourceId: string; newBookId?: string };
+  SourceEditor: { newBookId?: string; capturedPhoto?: DraftPhoto };
+  EditSource: {
+    sourceId: string;
+    returnRoute: "SourceDetail" | "SelectPhrases";
+    newBookId?: string;
+  };
   SourceDetail: { sourceId: string; copyrightNotice?: CopyrightNotice | null };
   UnlinkedSources: undefined;
   ImageViewer: { imagePaths: string[]; initialIndex?: number };

@@ -30,6 +30,8 @@ interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
+  /** Smaller type and height, for buttons that share a row. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -40,6 +42,7 @@ export function Button({
   onPress,
   variant = "primary",
   icon,
+  isCompact = variant === "link",
   isDisabled = false,
   isLoading = false,
   style,
@@ -47,7 +50,6 @@ export function Button({
   const styles = useStyles();
   const colors = useColors();
   const labelColor = LABEL_COLORS[variant];
-  const isLink = variant === "link";
 
   return (
     <Touchable
@@ -55,12 +57,18 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        styles[variant],
+        isDisabled && styles.disabled,
+        style,
+      ]}
     >
       {isLoading && <ActivityIndicator color={colors[labelColor]} />}
-      {icon && !isLoading && <Icon name={icon} size={isLink ? 16 : 20} color={labelColor} />}
+      {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 20} color={labelColor} />}
       <AppText
-        variant={isLink ? "pill" : "button"}
+        variant={isCompact ? "pill" : "button"}
         color={labelColor}
         isCentered
         style={styles.label}
@@ -83,13 +91,13 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: spacing.sm,
     borderRadius: size.button / 2,
   },
+  compact: { minHeight: size.touchTarget, paddingHorizontal: spacing.md },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.controlBackground },
   destructive: { backgroundColor: tintColor(colors.error, 0.1) },
   text: { minHeight: size.touchTarget, paddingHorizontal: spacing.md },
   link: {
     gap: spacing.xs,
-    minHeight: size.touchTarget,
     paddingHorizontal: spacing.sm,
     marginHorizontal: -spacing.sm,
     borderRadius: radius.menu,

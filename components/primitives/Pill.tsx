@@ -13,6 +13,7 @@ interface PillProps {
   label: string;
   onPress: () => void;
   isSelected?: boolean;
+  isDisabled?: boolean;
   icon?: IconName;
   dotColor?: string;
 }
@@ -21,6 +22,7 @@ export function Pill({
   label,
   onPress,
   isSelected = false,
+  isDisabled = false,
   icon,
   dotColor,
 }: PillProps): ReactElement {
@@ -40,12 +42,14 @@ export function Pill({
     <Chip
       accessibilityLabel={label}
       selected={isSelected}
+      disabled={isDisabled}
       showSelectedCheck={false}
       icon={icon || dotColor ? renderLeading : undefined}
       hitSlop={HIT_SLOP}
       onPress={() => onPress()}
       style={[
         styles.pill,
+        isDisabled && styles.disabled,
         { backgroundColor: isSelected ? colors.primary : colors.controlBackground },
       ]}
       textStyle={[styles.label, { color: colors[contentColor] }]}
@@ -57,6 +61,7 @@ export function Pill({
 
 const styles = StyleSheet.create({
   pill: { borderRadius: radius.round, borderWidth: 0 },
+  disabled: { opacity: 0.45 },
   leading: { marginLeft: spacing.xs + spacing.xxs },
   label: { ...typography.pill, marginVertical: (size.pill - typography.pill.lineHeight) / 2 },
 });

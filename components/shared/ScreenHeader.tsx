@@ -38,7 +38,7 @@ const useStyles = createStylesHook((colors) => ({
   header: {
     flexDirection: "row",
     alignItems: "center",
-    minHeight: size.button,
+    minHeight: size.header,
     paddingHorizontal: spacing.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.divider,

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 
@@ -26,6 +26,7 @@ export function SearchField({
   const styles = useStyles();
   const colors = useColors();
   const inputRef = useRef<TextInput>(null);
+  const [initialQuery] = useState(query);
 
   useEffect(() => {
     if (query === "") inputRef.current?.clear();
@@ -38,6 +39,7 @@ export function SearchField({
         ref={inputRef}
         role="searchbox"
         accessibilityLabel={label}
+        defaultValue={initialQuery}
         placeholder={label}
         placeholderTextColor={colors.textTertiary}
         cursorColor={colors.primary}

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/primitives/AppText";
-import { spacing } from "@/theme";
+import { size, spacing } from "@/theme";
 
 interface TabHeaderProps {
   title: ReactNode;
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     alignItems: "center",
-    minHeight: 56,
+    minHeight: size.header,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs + spacing.xxs,
   },

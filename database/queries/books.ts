@@ -2,11 +2,13 @@ import { count, eq } from "drizzle-orm";
 
 import { books, phrases, sources } from "@/database/schema";
 import type { Book, QueryHandle } from "@/database/types";
+import { createTitleComparator } from "@/domain/book/createTitleComparator";
+import type { Language } from "@/domain/settings/types";
 
 import { insertRows } from "./sqlHelpers";
 
 export type NewBook = typeof books.$inferInsert;
-export type BookSummary = Pick<Book, "id" | "title" | "author" | "thumbnailPath">;
+export type BookSummary = Pick<Book, "id" | "title" | "author" | "thumbnailPath" | "updatedAt">;
 
 export interface BookWithCount extends BookSummary {
   phraseCount: number;
@@ -17,6 +19,8 @@ export const bookSummaryColumns = {
   title: books.title,
   author: books.author,
   thumbnailPath: books.thumbnailPath,
+  // A new cover keeps its file name, so only this makes a list row render it.
+  updatedAt: books.updatedAt,
 };
 
 export function insertBooks(handle: QueryHandle, newBooks: readonly NewBook[]): Promise<void> {
@@ -32,13 +36,19 @@ export function listBooks(handle: QueryHandle): Promise<Book[]> {
   return handle.select().from(books);
 }
 
-export function listBooksWithCounts(handle: QueryHandle): Promise<BookWithCount[]> {
-  return handle
+/** Sorted by title as `language` sorts, which SQLite's collations cannot do. */
+export async function listBooksWithCounts(
+  handle: QueryHandle,
+  language: Language,
+): Promise<BookWithCount[]> {
+  const rows = await handle
     .select({ ...bookSummaryColumns, phraseCount: count(phrases.sourceId) })
     .from(books)
     .leftJoin(sources, eq(sources.bookId, books.id))
     .leftJoin(phrases, eq(phrases.sourceId, sources.id))
     .groupBy(books.id);
+  const compareTitles = createTitleComparator(language);
+  return rows.sort((first, second) => compareTitles(first.title, second.title));
 }
 
 export async function countPhrasesOfBook(handle: QueryHandle, bookId: string): Promise<number> {

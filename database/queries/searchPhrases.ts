@@ -64,56 +64,68 @@ function isAfterCursor(cursor: PhraseCursor): SQL {
   return sql`(${phrases.createdAt}, ${phrases.id}) < (${cursor.createdAt}, ${cursor.id})`;
 }
 
-/** Source texts by phrase id, for the phrases in `phraseIds` whose own text lacks `searchText`. */
+function matchesFilter(handle: QueryHandle, filter: PhraseFilter): SQL | undefined {
+  const { query = "", includesSourceText, tagIds = [], bookId } = filter;
+  const searchText = normalizeSearchText(query);
+  return and(
+    bookId ? isInBook(handle, bookId) : undefined,
+    tagIds.length > 0 ? hasAllTags(tagIds) : undefined,
+    or(
+      searchText ? containsText(phrases.searchText, searchText) : undefined,
+      searchText && includesSourceText ? hasSourceText(handle, searchText) : undefined,
+    ),
+  );
+}
+
+/** Source texts by phrase id, for those of `phraseIds` that matched only through their source. */
 async function getMatchedSourceTexts(
   handle: QueryHandle,
   phraseIds: readonly string[],
-  searchText: string,
+  { query, includesSourceText }: PhraseFilter,
 ): Promise<Map<string, string>> {
+  if (!query || !includesSourceText) return new Map();
+  const hasOwnMatch = containsText(phrases.searchText, normalizeSearchText(query));
   const rows = await handle
     .select({ phraseId: phrases.id, sourceText: sources.text })
     .from(phrases)
     .innerJoin(sources, eq(sources.id, phrases.sourceId))
-    .where(and(isOneOf(phrases.id, phraseIds), not(containsText(phrases.searchText, searchText))));
+    .where(and(isOneOf(phrases.id, phraseIds), not(hasOwnMatch)));
   return new Map(rows.map((row) => [row.phraseId, row.sourceText]));
 }
 
 /** One page of the phrases that match `filter`, newest first, starting after `cursor`. */
 export async function searchPhrases(
   handle: QueryHandle,
-  { query = "", includesSourceText = false, tagIds = [], bookId }: PhraseFilter,
+  filter: PhraseFilter,
   cursor: PhraseCursor | null = null,
 ): Promise<PhraseSearchPage> {
-  const searchText = normalizeSearchText(query);
-  const searchesSources = includesSourceText && searchText !== "";
-
   const keys = await handle
     .select({ createdAt: phrases.createdAt, id: phrases.id })
     .from(phrases)
-    .where(
-      and(
-        cursor ? isAfterCursor(cursor) : undefined,
-        bookId ? isInBook(handle, bookId) : undefined,
-        tagIds.length > 0 ? hasAllTags(tagIds) : undefined,
-        or(
-          searchText ? containsText(phrases.searchText, searchText) : undefined,
-          searchesSources ? hasSourceText(handle, searchText) : undefined,
-        ),
-      ),
-    )
+    .where(and(cursor ? isAfterCursor(cursor) : undefined, matchesFilter(handle, filter)))
     .orderBy(desc(phrases.createdAt), desc(phrases.id))
     .limit(PAGE_SIZE);
 
   const phraseIds = keys.map((key) => key.id);
   const items = await listPhraseItems(handle, phraseIds);
-  const sourceTexts = searchesSources
-    ? await getMatchedSourceTexts(handle, phraseIds, searchText)
-    : null;
+  const sourceTexts = await getMatchedSourceTexts(handle, phraseIds, filter);
   return {
     results: items.map((item) => ({
       ...item,
-      matchedSourceText: sourceTexts?.get(item.id) ?? null,
+      matchedSourceText: sourceTexts.get(item.id) ?? null,
     })),
     nextCursor: keys[PAGE_SIZE - 1] ?? null,
   };
+}
+
+/** Every phrase that matches `filter`, in no particular order. */
+export async function listMatchingPhraseIds(
+  handle: QueryHandle,
+  filter: PhraseFilter,
+): Promise<string[]> {
+  const rows = await handle
+    .select({ id: phrases.id })
+    .from(phrases)
+    .where(matchesFilter(handle, filter));
+  return rows.map((row) => row.id);
 }

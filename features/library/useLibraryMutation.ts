@@ -13,6 +13,8 @@ interface MutationOptions<Result> {
   onSuccess?: (result: Result) => void;
   /** Replaces the general message. Full storage always has its own. */
   errorMessage?: string;
+  /** False for a write that no list shows, such as one to the draft. */
+  refreshesQueries?: boolean;
 }
 
 interface LibraryMutation<Input> {
@@ -24,7 +26,7 @@ interface LibraryMutation<Input> {
 /** Runs a write, refreshes every screen after it, and tells the user when it fails. */
 export function useLibraryMutation<Input, Result>(
   operation: (library: Library, input: Input) => Promise<Result>,
-  { onSuccess, errorMessage }: MutationOptions<Result> = {},
+  { onSuccess, errorMessage, refreshesQueries = true }: MutationOptions<Result> = {},
 ): LibraryMutation<Input> {
   const { t } = useTranslation();
   const library = useLibrary();
@@ -36,7 +38,7 @@ export function useLibraryMutation<Input, Result>(
     mutationFn: (input: Input) => operation(library, input),
     onSuccess: async (result) => {
       onSuccess?.(result);
-      await invalidateLibrary();
+      if (refreshesQueries) await invalidateLibrary();
     },
     onError: (error) => {
       const message = errorMessage ?? t("common.writeError");

@@ -6,6 +6,7 @@ export const size = {
   pill: 40,
   touchTarget: 44,
   button: 52,
+  header: 54,
   addButton: 56,
   maxContentWidth: 600,
 } as const;
