@@ -1,0 +1,91 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/primitives/AppText";
+import { Pill } from "@/components/primitives/Pill";
+import { NoticeBanner } from "@/components/shared/NoticeBanner";
+import { PageImageStrip } from "@/features/source/PageImageStrip";
+import { spacing, useColors } from "@/theme";
+
+import type { DraftForm } from "./useDraftForm";
+import type { PageActions } from "./usePageActions";
+
+interface PageToolsProps {
+  draftForm: DraftForm;
+  actions: PageActions;
+}
+
+export function PageTools({
+  draftForm: { draft, isRecognizing },
+  actions,
+}: PageToolsProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const lastStatus = draft.pages.at(-1)?.ocrStatus;
+
+  return (
+    <View style={styles.tools}>
+      <PageImageStrip imagePaths={draft.pages.map((page) => page.imagePath)}>
+        <View style={styles.status}>
+          {isRecognizing && <ActivityIndicator color={colors.primary} />}
+          <AppText
+            aria-live="polite"
+            variant="metadata"
+            color="textTertiary"
+            style={styles.statusText}
+          >
+            {isRecognizing ? t("capture.editor.recognizing") : t("capture.editor.hint")}
+          </AppText>
+        </View>
+        <View style={styles.nextPage}>
+          <Pill
+            icon="add"
+            label={t("capture.editor.addNextPage")}
+            isDisabled={isRecognizing}
+            onPress={actions.addNextPage}
+          />
+        </View>
+      </PageImageStrip>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.pillRow}
+        contentContainerStyle={styles.pills}
+      >
+        <Pill
+          icon="refresh"
+          label={t("capture.editor.rotate")}
+          isDisabled={isRecognizing}
+          onPress={actions.rotatePage}
+        />
+        <Pill
+          icon="camera-outline"
+          label={t("capture.editor.retake")}
+          isDisabled={isRecognizing}
+          onPress={actions.retakePage}
+        />
+        <Pill
+          icon="return-down-back"
+          label={t("capture.editor.keepLineBreaks")}
+          isSelected={draft.keepsLineBreaks}
+          isDisabled={isRecognizing}
+          onPress={actions.toggleLineBreaks}
+        />
+      </ScrollView>
+      {(lastStatus === "empty" || lastStatus === "failed") && (
+        <NoticeBanner tone="warning" message={t("capture.editor.noText")} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { gap: spacing.md },
+  status: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: spacing.xl },
+  statusText: { flexShrink: 1 },
+  nextPage: { alignItems: "flex-start" },
+  pillRow: { marginHorizontal: -spacing.lg },
+  pills: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxs },
+});

@@ -1,0 +1,95 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { AppText } from "@/components/primitives/AppText";
+import { QuoteBlock } from "@/components/shared/QuoteBlock";
+import type { TextRange } from "@/domain/text/types";
+import { useLibraryMutation } from "@/features/library/useLibraryMutation";
+import { reselectPhrase } from "@/features/phrase/phraseOperations";
+import { FormSheet } from "@/features/shell/FormSheet";
+import { useRootNavigation } from "@/features/shell/useRootNavigation";
+import { SourcePhraseList } from "@/features/source/SourcePhraseList";
+import type { SourceContents } from "@/features/source/useSourceContents";
+import { useServices } from "@/provider/ServicesContext";
+import { clearPhraseFilter } from "@/stores/phraseFilterStore";
+
+import { NewPhraseForm } from "./NewPhraseForm";
+import { SelectableText } from "./SelectableText";
+import { SelectionBar } from "./SelectionBar";
+
+interface PhraseSelectorProps {
+  contents: SourceContents;
+  /** The phrase that takes the next selection as its new range. */
+  reselectedPhraseId?: string;
+  notice: ReactNode;
+}
+
+export function PhraseSelector({
+  contents,
+  reselectedPhraseId,
+  notice,
+}: PhraseSelectorProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { haptics } = useServices();
+  const { source, phrases, anchoredPhrases } = contents;
+  const [selection, setSelection] = useState<TextRange | null>(null);
+  // A copy of the selection, which the native view clears when it loses focus.
+  const [confirmedRange, setConfirmedRange] = useState<TextRange | null>(null);
+  const [selectionViewKey, setSelectionViewKey] = useState(0);
+  const reselect = useLibraryMutation(reselectPhrase, { onSuccess: navigation.goBack });
+  const reselectedPhrase = phrases.find((phrase) => phrase.id === reselectedPhraseId);
+
+  function handleConfirm(range: TextRange): void {
+    // Blurs the native view, whose handles and menu would float above the sheet.
+    Keyboard.dismiss();
+    if (reselectedPhrase)
+      void reselect.run({ phraseId: reselectedPhrase.id, sourceId: source.id, range });
+    else setConfirmedRange(range);
+  }
+
+  function handleSaved(): void {
+    haptics.playFeedback("success");
+    setConfirmedRange(null);
+    setSelection(null);
+    // The native selection is uncontrolled, so only a remount clears it.
+    setSelectionViewKey(selectionViewKey + 1);
+    // An earlier search would hide the new phrase after Done.
+    clearPhraseFilter();
+  }
+
+  return (
+    <>
+      <SourcePhraseList phrases={phrases}>
+        {notice}
+        {reselectedPhrase && (
+          <>
+            <AppText variant="label" color="textSecondary">
+              {t("sources.select.reselectHint")}
+            </AppText>
+            <QuoteBlock text={reselectedPhrase.text} isPreview />
+          </>
+        )}
+        <SelectableText
+          key={selectionViewKey}
+          text={source.text}
+          highlightRanges={anchoredPhrases}
+          selection={selection}
+          onSelectionChange={setSelection}
+        />
+      </SourcePhraseList>
+      <SelectionBar
+        source={source}
+        selection={selection}
+        isReselecting={reselectedPhrase !== undefined}
+        onConfirm={handleConfirm}
+      />
+      <FormSheet isVisible={confirmedRange !== null} onDismiss={() => setConfirmedRange(null)}>
+        {confirmedRange && (
+          <NewPhraseForm contents={contents} range={confirmedRange} onSaved={handleSaved} />
+        )}
+      </FormSheet>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "@/components/primitives/Icon";
+import { StoredImage } from "@/features/library/StoredImage";
+import { createStylesHook, radius } from "@/theme";
+
+interface PageThumbnailProps {
+  /** Absent for typed text. */
+  imagePath: string | undefined;
+  width: number;
+}
+
+export function PageThumbnail({ imagePath, width }: PageThumbnailProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.frame, { width, height: width * 1.36 }]}>
+      {imagePath ? (
+        <StoredImage fileName={imagePath} style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon name="document-text-outline" color="textTertiary" />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: radius.chip,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+    backgroundColor: colors.controlBackground,
+  },
+}));

@@ -1,0 +1,66 @@
+import { deleteDraft } from "@/database/queries/drafts";
+import { updateSettings } from "@/database/queries/settings";
+import { deleteSource, insertSources, updateSource } from "@/database/queries/sources";
+import type { Source } from "@/database/types";
+import { getOcrStatus } from "@/domain/source/draftPages";
+import type { CopyrightNotice, Draft, SourceFields } from "@/domain/source/types";
+import { sanitizeOptionalText, sanitizeText } from "@/domain/text/sanitizeText";
+import { runImageTransaction } from "@/features/library/runImageTransaction";
+import type { Library } from "@/features/library/types";
+
+import { claimCopyrightNotice } from "./claimCopyrightNotice";
+
+interface SavedSource {
+  sourceId: string;
+  copyrightNotice: CopyrightNotice | null;
+}
+
+function sanitizeFields(fields: SourceFields): Pick<Source, keyof SourceFields> {
+  return {
+    bookId: fields.bookId,
+    text: sanitizeText(fields.text).trim(),
+    pageLabel: sanitizeOptionalText(fields.pageLabel),
+    comment: sanitizeOptionalText(fields.comment),
+  };
+}
+
+/** The source takes the draft's id, so saving one draft twice cannot create two sources. */
+export function createSourceFromDraft({ database }: Library, draft: Draft): Promise<SavedSource> {
+  const now = Date.now();
+  const source = {
+    ...sanitizeFields(draft),
+    id: draft.id,
+    kind: draft.kind,
+    imagePaths: draft.pages.map((page) => page.imagePath),
+    ocrStatus: getOcrStatus(draft),
+    createdAt: now,
+    updatedAt: now,
+  };
+  return database.runTransaction(async (handle) => {
+    await insertSources(handle, [source]);
+    await deleteDraft(handle, draft.id);
+    await updateSettings(handle, { lastBookId: draft.bookId });
+    return {
+      sourceId: draft.id,
+      copyrightNotice: await claimCopyrightNotice(handle, draft.bookId),
+    };
+  });
+}
+
+export function saveSource(
+  { database }: Library,
+  { sourceId, ...fields }: SourceFields & { sourceId: string },
+): Promise<SavedSource> {
+  return database.runTransaction(async (handle) => {
+    await updateSource(handle, sourceId, { ...sanitizeFields(fields), updatedAt: Date.now() });
+    return { sourceId, copyrightNotice: await claimCopyrightNotice(handle, fields.bookId) };
+  });
+}
+
+export function removeSource({ database, imageStore }: Library, sourceId: string): Promise<void> {
+  return runImageTransaction(imageStore, async (images) => {
+    images.deleteOnSuccess(
+      await database.runTransaction((handle) => deleteSource(handle, sourceId)),
+    );
+  });
+}
