@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList } from "react-native";
+
+import { Button } from "@/components/primitives/Button";
+import { AnimatedRow } from "@/components/shared/AnimatedRow";
+import { Skeleton } from "@/components/shared/Skeleton";
+import { StatusView } from "@/components/shared/StatusView";
+import type { BookHit } from "@/domain/book/types";
+import { getFieldsOfHit } from "@/features/book/bookFields";
+import { BookRow } from "@/features/book/BookRow";
+
+import type { BookSearchState } from "./useBookSearch";
+
+interface BookSearchResultsProps {
+  search: BookSearchState;
+  onChoose: (hit: BookHit) => void;
+}
+
+export function BookSearchResults({ search, onChoose }: BookSearchResultsProps): ReactElement {
+  const { t } = useTranslation();
+  switch (search.status) {
+    case "idle":
+      return (
+        <StatusView
+          graphic="book-outline"
+          title={t("books.search.idleTitle")}
+          message={t("books.search.idleMessage")}
+        />
+      );
+    case "loading":
+      return <Skeleton hasCovers />;
+    case "noMatch":
+      return (
+        <StatusView
+          graphic="search-outline"
+          title={t("books.search.noMatchTitle")}
+          message={t("books.search.noMatchMessage")}
+        />
+      );
+    case "offline":
+      return (
+        <StatusView
+          graphic="cloud-offline-outline"
+          title={t("books.search.offlineTitle")}
+          message={t("books.search.offline")}
+        />
+      );
+    case "unavailable":
+      return (
+        <StatusView
+          graphic="alert-circle-outline"
+          title={t("books.search.unavailableTitle")}
+          message={t("books.search.unavailable")}
+        >
+          <Button label={t("common.retry")} onPress={search.retry} />
+        </StatusView>
+      );
+    case "results":
+      return (
+        <FlatList
+          data={search.hits}
+          keyExtractor={(hit) => hit.externalId}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          renderItem={({ item: hit, index }) => (
+            <AnimatedRow itemId={hit.externalId} index={index}>
+              <BookRow
+                book={hit}
+                author={getFieldsOfHit(hit).author}
+                detail={hit.publisher}
+                onPress={() => onChoose(hit)}
+              />
+            </AnimatedRow>
+          )}
+        />
+      );
+  }
+}

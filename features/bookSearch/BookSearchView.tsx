@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button } from "@/components/primitives/Button";
+import { IconButton } from "@/components/primitives/IconButton";
+import { BottomBar } from "@/components/shared/BottomBar";
+import { SearchField } from "@/components/shared/SearchField";
+import type { BookHit } from "@/domain/book/types";
+import { getFieldsOfHit } from "@/features/book/bookFields";
+import { findMatchingBook } from "@/features/book/bookOperations";
+import { useOpenChosenBook } from "@/features/book/useOpenChosenBook";
+import type { Library } from "@/features/library/types";
+import { useLibraryMutation } from "@/features/library/useLibraryMutation";
+import { useRootNavigation } from "@/features/shell/useRootNavigation";
+import type { RootStackParamList } from "@/navigation/types";
+import { showToast } from "@/stores/toastStore";
+import { spacing } from "@/theme";
+
+import { BookSearchResults } from "./BookSearchResults";
+import { useBookSearch } from "./useBookSearch";
+
+export function BookSearchView({
+  returnRoute,
+  scannedIsbn,
+}: RootStackParamList["BookSearch"]): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const openChosenBook = useOpenChosenBook(returnRoute);
+  const [query, setQuery] = useState(scannedIsbn ?? "");
+  const search = useBookSearch(query);
+
+  async function openHit(library: Library, hit: BookHit): Promise<void> {
+    const existingBook = await findMatchingBook(library, {
+      ...getFieldsOfHit(hit),
+      externalId: hit.externalId,
+    });
+    if (!existingBook) return navigation.navigate("BookForm", { hit, returnRoute });
+    showToast(t("books.duplicate.title"));
+    openChosenBook(existingBook.id);
+  }
+
+  const choose = useLibraryMutation(openHit, {
+    errorMessage: t("common.loadError.title"),
+    refreshesQueries: false,
+  });
+  const scanButton = (
+    <IconButton
+      icon="barcode-outline"
+      color="primary"
+      label={t("books.scanner.title")}
+      onPress={() => navigation.navigate("BarcodeScanner")}
+    />
+  );
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label={t("books.search.field")}
+          query={query}
+          onChangeQuery={setQuery}
+          autoFocus={!scannedIsbn}
+          trailing={scanButton}
+        />
+      </View>
+      <BookSearchResults search={search} onChoose={choose.run} />
+      <View style={{ marginBottom: Math.max(keyboardHeight - insets.bottom, 0) }}>
+        <BottomBar>
+          <Button
+            variant={search.status === "offline" ? "primary" : "secondary"}
+            label={t("books.search.enterManually")}
+            onPress={() => navigation.navigate("BookForm", { returnRoute })}
+          />
+        </BottomBar>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,46 @@
+import { useRef, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/primitives/AppText";
+import { BottomInset } from "@/components/shared/BottomInset";
+import { parseIsbn } from "@/domain/book/parseIsbn";
+import { useServices } from "@/provider/ServicesContext";
+import { spacing } from "@/theme";
+
+interface IsbnScannerProps {
+  onScan: (isbn: string) => void;
+  onError: () => void;
+}
+
+export function IsbnScanner({ onScan, onError }: IsbnScannerProps): ReactElement {
+  const { t } = useTranslation();
+  const { CameraPreview, haptics } = useServices();
+  const [hasReadOtherBarcode, setHasReadOtherBarcode] = useState(false);
+  // The camera reports the same barcode on every frame.
+  const hasScannedRef = useRef(false);
+
+  function handleBarcode(digits: string): void {
+    const isbn = parseIsbn(digits);
+    if (isbn === null) return setHasReadOtherBarcode(true);
+    if (hasScannedRef.current) return;
+    hasScannedRef.current = true;
+    haptics.playFeedback("success");
+    onScan(isbn);
+  }
+
+  return (
+    <>
+      <CameraPreview onBarcode={handleBarcode} onError={onError} style={styles.preview} />
+      <AppText aria-live="polite" isCentered style={styles.hint}>
+        {hasReadOtherBarcode ? t("books.scanner.notIsbn") : t("books.scanner.hint")}
+      </AppText>
+      <BottomInset />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flex: 1 },
+  hint: { minHeight: 72, paddingHorizontal: spacing.xl, paddingTop: spacing.xl },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { DarkScreen } from "@/components/shared/DarkScreen";
+import { IsbnScanner } from "@/features/bookSearch/IsbnScanner";
+import { CameraGate } from "@/features/capture/CameraGate";
+import { CloseHeader } from "@/features/shell/CloseHeader";
+import type { ScreenProps } from "@/navigation/types";
+
+export function BarcodeScannerScreen({ navigation }: ScreenProps<"BarcodeScanner">): ReactElement {
+  const { t } = useTranslation();
+
+  function handleScan(scannedIsbn: string): void {
+    navigation.popTo("BookSearch", { scannedIsbn }, { merge: true });
+  }
+
+  return (
+    <DarkScreen>
+      <CloseHeader title={t("books.scanner.title")} />
+      <CameraGate>{(onError) => <IsbnScanner onScan={handleScan} onError={onError} />}</CameraGate>
+    </DarkScreen>
+  );
+}
