@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/primitives/Button";
+import { PageIllustration } from "@/components/shared/PageIllustration";
+import { StatusView } from "@/components/shared/StatusView";
+import { countPhrases } from "@/database/queries/phrases";
+import { QueryView } from "@/features/library/QueryView";
+import { useLibraryQuery } from "@/features/library/useLibraryQuery";
+import { useRootNavigation } from "@/features/shell/useRootNavigation";
+
+import { PhraseBrowser } from "./PhraseBrowser";
+import { PhrasesHeader } from "./PhrasesHeader";
+
+/** The Phrases tab. Search and filters appear with the first phrase. */
+export function PhraseLibrary(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const countQuery = useLibraryQuery(["phraseCount"], countPhrases);
+
+  if (countQuery.data) return <PhraseBrowser />;
+  return (
+    <>
+      <PhrasesHeader />
+      <QueryView query={countQuery}>
+        {() => (
+          <StatusView graphic={<PageIllustration />} title={t("phrases.list.empty")}>
+            <Button
+              variant="link"
+              label={t("phrases.list.import")}
+              onPress={() => navigation.navigate("Import")}
+            />
+          </StatusView>
+        )}
+      </QueryView>
+    </>
+  );
+}

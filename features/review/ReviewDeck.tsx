@@ -1,0 +1,67 @@
+import { isToday } from "date-fns/isToday";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/primitives/Button";
+import { BottomBar } from "@/components/shared/BottomBar";
+import { StatusView } from "@/components/shared/StatusView";
+import type { PhraseItem } from "@/database/queries/phraseItems";
+import { useLibraryMutation } from "@/features/library/useLibraryMutation";
+import { useRootNavigation } from "@/features/shell/useRootNavigation";
+
+import { ReviewCard } from "./ReviewCard";
+import { markPhraseReviewed } from "./reviewOperations";
+import { ReviewProgress } from "./ReviewProgress";
+
+function countReviewedToday(phrases: readonly PhraseItem[]): number {
+  return phrases.filter(({ lastReviewedAt }) => lastReviewedAt !== null && isToday(lastReviewedAt))
+    .length;
+}
+
+export function ReviewDeck({ phrases }: { phrases: readonly PhraseItem[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const [index, setIndex] = useState(() => countReviewedToday(phrases));
+  const markReviewed = useLibraryMutation(markPhraseReviewed, {
+    onSuccess: () => setIndex(index + 1),
+  });
+  const phrase = phrases[index];
+
+  if (!phrase) {
+    return (
+      <StatusView
+        graphic="checkmark-done"
+        title={t("review.finishedTitle")}
+        message={t("review.finishedMessage")}
+      >
+        <Button label={t("common.done")} onPress={navigation.goBack} />
+        <Button variant="text" label={t("review.readAgain")} onPress={() => setIndex(0)} />
+      </StatusView>
+    );
+  }
+
+  return (
+    <>
+      <ReviewProgress currentIndex={index} totalCount={phrases.length} />
+      <ReviewCard key={phrase.id} phrase={phrase} />
+      <BottomBar isRow>
+        <Button
+          variant="secondary"
+          label={t("phrases.detail.openPage")}
+          onPress={() => navigation.navigate("PhraseDetail", { phraseId: phrase.id })}
+          style={styles.action}
+        />
+        <Button
+          label={index === phrases.length - 1 ? t("review.finish") : t("review.next")}
+          onPress={() => markReviewed.run({ phraseId: phrase.id, now: Date.now() })}
+          style={styles.action}
+        />
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flex: 1 },
+});
