@@ -1,4 +1,4 @@
-export interface SamplePhrase {
+interface SamplePhrase {
   text: string;
   /** A default tag's `defaultKey`, or one of `SampleLibrary.customTagNames`. */
   tags: string[];
