@@ -9,6 +9,7 @@ import { removeFacingPage } from "./removeFacingPage";
 import { removeFurigana } from "./removeFurigana";
 import { separateMargins } from "./separateMargins";
 import { splitColumns } from "./splitColumns";
+import { splitSpread } from "./splitSpread";
 import type { OcrPage } from "./types";
 
 /** Converts OCR lines to the author's text, with one "\n" between paragraphs or lines of verse. */
@@ -16,13 +17,15 @@ export function assemblePageText(page: OcrPage): { text: string; pageLabel: stri
   const layout = measureLayout(page);
   if (!layout) return { text: joinParagraphs(listBlockTexts(page)), pageLabel: null };
 
-  const { header, body, footer } = separateMargins(removeFurigana(removeFacingPage(layout)));
-  const columns = splitColumns(body)
+  const pages = splitSpread(removeFurigana(removeFacingPage(layout))).map(separateMargins);
+  const columns = pages
+    .flatMap(({ body }) => splitColumns(body))
     .map((column) => groupRows(column, layout.lineSize))
     .map((rows) => measureRows(rows, layout.lineSize));
+  const marginLines = pages.flatMap(({ header, footer }) => [...footer, ...header]);
   return {
     text: joinParagraphs(groupParagraphs(columns)),
-    pageLabel: readPageLabel([...footer, ...header].map((line) => line.text)),
+    pageLabel: readPageLabel(marginLines.map((line) => line.text)),
   };
 }
 

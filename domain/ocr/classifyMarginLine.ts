@@ -1,5 +1,5 @@
 import { isDeviceStatus } from "./isDeviceStatus";
-import { getTypicalValue, getWidth } from "./lineGeometry";
+import { getCenterX, getExtent, getTypicalValue, getWidth } from "./lineGeometry";
 import { parseEmbeddedLabel, parseStandaloneLabel } from "./readPageLabel";
 import type { LayoutLine } from "./types";
 import { containsJapanese, endsSentence, estimateTextWidth } from "./typography";
@@ -17,12 +17,21 @@ export type MarginLineKind =
 /** Font sizes relative to the body. Running heads are set smaller and headings larger. */
 const MAX_SMALL_SIZE_RATIO = 0.9;
 const MIN_HEADING_SIZE_RATIO = 1.3;
+/** Headings are rarely right-aligned or beside a bare number, so such a line may be less small. */
+const MAX_LIKELY_HEAD_SIZE_RATIO = 0.96;
 /** A box this much wider than its text needs spans the gap between a title and its number. */
 const MIN_STRETCH_RATIO = 1.45;
-/** Ink heights of Latin letters, in ems. */
+/** A full line holds this fraction of the longest body line's text, and this many ems of it. */
+const MIN_FULL_LINE_RATIO = 0.85;
+const MIN_FULL_LINE_EMS = 15;
+/** Ink heights of Latin letters in ems, tallest first. */
+const ASCENTS = [
+  { pattern: /[À-ÅÈ-ÖÙ-Ý]/, height: 0.88 },
+  { pattern: /[bdfhkl]/, height: 0.73 },
+  { pattern: /[^acegmnopqrsuvwxyz .,-]/, height: 0.69 },
+];
 const X_HEIGHT = 0.5;
-const ASCENDER_HEIGHT = 0.23;
-const DESCENDER_HEIGHT = 0.22;
+const DESCENT = { pattern: /[gjpqyQ()[\]|/]/, height: 0.22 };
 
 const LOWER_CASE_CLAUSE = /( \p{Ll}[\p{L}’,;]*){6}/u;
 const WORDS_IN_CAPITALS = /\p{Lu}{2} \p{Lu}{2}/u;
@@ -35,10 +44,16 @@ export function classifyMarginLine(
   bodyLines: readonly LayoutLine[],
 ): MarginLineKind {
   const { text } = line;
-  const { isSmall, isLarge, isStretched } = compareFontSize(line, bodyLines);
+  const { sizeRatio, isStretched } = compareFontSize(line, bodyLines);
   const hasPageNumber = parseEmbeddedLabel(text) !== null;
+  const isRightAligned =
+    line.right > getExtent(bodyLines).right - line.thickness &&
+    line.left > getTypicalValue(bodyLines, getCenterX);
+  const isLikelyHead = hasPageNumber || isRightAligned;
+  const isSmall = sizeRatio <= (isLikelyHead ? MAX_LIKELY_HEAD_SIZE_RATIO : MAX_SMALL_SIZE_RATIO);
+  const isLarge = sizeRatio >= MIN_HEADING_SIZE_RATIO;
 
-  if (hasPageNumber && isStretched && !isLarge) return "numberedTitle";
+  if (hasPageNumber && isStretched) return "numberedTitle";
   if (isProse(text)) return "prose";
   if (parseStandaloneLabel(text)) {
     if (isSmall) return "pageNumber";
@@ -53,18 +68,24 @@ export function classifyMarginLine(
 function compareFontSize(
   line: LayoutLine,
   bodyLines: readonly LayoutLine[],
-): { isSmall: boolean; isLarge: boolean; isStretched: boolean } {
+): { sizeRatio: number; isStretched: boolean } {
   const getRatio = (estimateSize: (line: LayoutLine) => number): number =>
     estimateSize(line) / getTypicalValue(bodyLines, estimateSize);
-  const thicknessRatio = getRatio(estimateSizeFromThickness);
+  // A recogniser may fit each box to its ink, or give every line of one font the same height.
+  const thicknessRatio = Math.max(
+    getRatio(estimateSizeFromThickness),
+    getRatio(({ thickness }) => thickness),
+  );
   const widthRatio = getRatio(estimateSizeFromWidth);
-  // Either estimate errs upwards, through box padding or letter spacing.
-  const sizeRatio = Math.min(thicknessRatio, widthRatio);
-  return {
-    isSmall: sizeRatio <= MAX_SMALL_SIZE_RATIO,
-    isLarge: sizeRatio >= MIN_HEADING_SIZE_RATIO,
-    isStretched: widthRatio >= thicknessRatio * MIN_STRETCH_RATIO,
-  };
+  // Box padding or letter spacing inflates either estimate, but a full line's width is reliable.
+  const sizeRatio = isFullLine(line, bodyLines) ? widthRatio : Math.min(thicknessRatio, widthRatio);
+  return { sizeRatio, isStretched: widthRatio >= thicknessRatio * MIN_STRETCH_RATIO };
+}
+
+function isFullLine(line: LayoutLine, bodyLines: readonly LayoutLine[]): boolean {
+  const bodyTextWidth = Math.max(...bodyLines.map(({ text }) => estimateTextWidth(text)));
+  const minTextWidth = Math.max(bodyTextWidth * MIN_FULL_LINE_RATIO, MIN_FULL_LINE_EMS);
+  return estimateTextWidth(line.text) >= minTextWidth;
 }
 
 function isProse(text: string): boolean {
@@ -76,9 +97,8 @@ function isProse(text: string): boolean {
 
 function estimateSizeFromThickness({ text, thickness }: LayoutLine): number {
   if (containsJapanese(text)) return thickness;
-  const ascender = /[^acegmnopqrsuvwxyz .,-]/.test(text) ? ASCENDER_HEIGHT : 0;
-  const descender = /[gjpqyQ()[\]|/]/.test(text) ? DESCENDER_HEIGHT : 0;
-  return thickness / (X_HEIGHT + ascender + descender);
+  const ascent = ASCENTS.find(({ pattern }) => pattern.test(text))?.height ?? X_HEIGHT;
+  return thickness / (ascent + (DESCENT.pattern.test(text) ? DESCENT.height : 0));
 }
 
 function estimateSizeFromWidth(line: LayoutLine): number {

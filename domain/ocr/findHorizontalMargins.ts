@@ -22,6 +22,8 @@ const PITCH_QUANTILE = 0.3;
 const MAX_PITCH = 2;
 /** A status bar lies within this many line sizes of the image's top. */
 const MAX_STATUS_BAR_Y = 4;
+/** Fewer lines may be an excerpt, whose small first line is a subheading. */
+const MIN_PAGE_LINE_COUNT = 15;
 
 /** Finds the header and footer of a page that is set horizontally. */
 export function findHorizontalMargins({ lines, lineSize }: PageLayout): Margins {
@@ -38,7 +40,9 @@ export function findHorizontalMargins({ lines, lineSize }: PageLayout): Margins 
   const isAtImageTop = topRow.lines.every((line) => line.centerY < MAX_STATUS_BAR_Y * lineSize);
   const statusBar = isAtImageTop ? selectRow(topRow, ["deviceStatus"]) : [];
 
-  const headKinds: MarginLineKind[] = ["pageNumber", "numberedTitle", "smallTitle"];
+  const headKinds: MarginLineKind[] = ["pageNumber", "numberedTitle"];
+  const isWholePage = footer.length + statusBar.length > 0 || lines.length >= MIN_PAGE_LINE_COUNT;
+  if (isWholePage) headKinds.push("smallTitle");
   // A page with a footer is numbered there, so a full-size number at its top is a chapter's.
   if (footer.length === 0) headKinds.push("possiblePageNumber");
   const headRow = measureEdgeRow(

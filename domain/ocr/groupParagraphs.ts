@@ -1,6 +1,6 @@
 import { findVerseRows } from "./findVerseRows";
 import { isJustified, measureSpareSpace } from "./lineWrapping";
-import { splitWhere } from "./sequences";
+import { listPairs, splitWhere } from "./sequences";
 import type { TextRow } from "./types";
 import { endsSentence, startsInLowerCase } from "./typography";
 
@@ -17,9 +17,12 @@ interface RowBreak {
 // All distances are in line sizes.
 const MIN_INDENT = 0.5;
 const MIN_JUSTIFIED_TRAILING_SPACE = 0.8;
+const MIN_INTERRUPTION_SPACE = 3;
 const AFTER_SENTENCE = { minSpaceBefore: 0.4, minSpareSpace: 0.7 };
 const MID_SENTENCE = { minSpaceBefore: 0.9, minSpareSpace: 2.5 };
 const HEADING = { minSpaceAfter: 0.4, minUnusedWidth: 8 };
+
+const MAX_HEADLINE_ROW_COUNT = 2;
 
 /** Besides a sentence's end: an introduction, an interruption or a note reference. */
 const OTHER_PARAGRAPH_END = /([:：—―]["”’]?|[.!?]["”’]?[\d*†]+)$/;
@@ -31,13 +34,23 @@ const LIST_BULLET = /^[•●■◆▪]/;
 export function groupParagraphs(columns: readonly TextRow[][]): string[][] {
   const rows = columns.flat();
   const verseRows = new Set(columns.flatMap(findVerseRows));
+  const rowsAfterHeadlines = findRowsAfterHeadlines(columns);
   const isPageJustified = isJustified(rows);
   const paragraphs = splitWhere(rows, (previous, next, paragraph) => {
+    if (verseRows.has(next) || rowsAfterHeadlines.includes(next)) return true;
     const endsShort = isPageJustified && previous.trailingSpace > MIN_JUSTIFIED_TRAILING_SPACE;
     const followsFirstRow = paragraph.length === 1;
-    return verseRows.has(next) || isParagraphBreak({ previous, next, followsFirstRow, endsShort });
+    return isParagraphBreak({ previous, next, followsFirstRow, endsShort });
   });
   return paragraphs.map((paragraph) => paragraph.map((row) => row.text));
+}
+
+/** A headline across the page is a column of its own, so no margin shows that it ends short. */
+function findRowsAfterHeadlines(columns: readonly TextRow[][]): TextRow[] {
+  return listPairs(columns)
+    .filter(([column]) => column.length <= MAX_HEADLINE_ROW_COUNT)
+    .flatMap(([, nextColumn]) => nextColumn.slice(0, 1))
+    .filter((row) => !startsInLowerCase(row.text));
 }
 
 function isParagraphBreak(rowBreak: RowBreak): boolean {
@@ -70,9 +83,14 @@ function isBreakAfterSentence(rowBreak: RowBreak): boolean {
 /** Finds a break after a heading, or after a period that the recogniser missed. */
 function isBreakInMidSentence(rowBreak: RowBreak): boolean {
   const { previous, next, endsShort } = rowBreak;
-  return (
-    hasSpace(rowBreak, MID_SENTENCE) || (endsShort && next.indent - previous.indent > MIN_INDENT)
-  );
+  // A sentence that fills its row continues after a figure or a spread's gutter.
+  const isInterrupted =
+    measureSpareSpace(previous, next) < 0 &&
+    next.indent < MIN_INDENT &&
+    next.spaceBefore >= MIN_INTERRUPTION_SPACE;
+  if (isInterrupted) return false;
+  const isFurtherIndented = next.indent - previous.indent > MIN_INDENT;
+  return hasSpace(rowBreak, MID_SENTENCE) || (endsShort && isFurtherIndented);
 }
 
 function hasSpace(

@@ -11,7 +11,7 @@ const FRACTION = /^(one|two|three|four|five)-(half|(third|quarter|fourth|fifth)s
 const PREFIX = /^(un|re|de|dis|mis|pre|sur|ef|out|over|under|sub)$/;
 /** The inner words of phrases such as "mother-in-law" and "out-of-date". */
 const LINK_BEFORE_BREAK = /-(in|of|to|and|the|a|by|year)$/;
-const LINK_AFTER_BREAK = /^(in|of|to|and|the|a|by|year)-/;
+const LINK_AFTER_BREAK = /^(in|of|to|and|the|by|year|[a-z])-/;
 
 /**
  * Returns true if the hyphen between `firstPart` and `lastPart` at a line's end is the author's.

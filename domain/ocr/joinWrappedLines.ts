@@ -33,6 +33,6 @@ function prepareLineEnd(line: string, nextLine: string, contextText: string): st
       firstPart && lastPart && !isCompoundWord(firstPart, lastPart, contextText);
     return isDividedWord ? line.slice(0, -1) : line;
   }
-  const hasUnspacedDash = /\S[—–―]/.test(lastCharacters) || /^[—―]\S/.test(nextLine);
+  const hasUnspacedDash = /\S[—–―]/.test(lastCharacters) || /^[—―](?! )/.test(nextLine);
   return hasUnspacedDash ? line : `${line} `;
 }

@@ -1,5 +1,5 @@
 import { joinWrappedLines } from "./joinWrappedLines";
-import { getExtent, getTypicalValue } from "./lineGeometry";
+import { getExtent, getTypicalValue, getYAt } from "./lineGeometry";
 import { listPairs } from "./sequences";
 import { getMedian, getQuantile } from "./statistics";
 import type { LayoutLine, TextRow } from "./types";
@@ -25,6 +25,9 @@ const MARGIN_QUANTILE = 0.08;
 const PITCH_QUANTILE = 0.25;
 /** The pitch is measured over this many rows on each side, because perspective changes it. */
 const PITCH_WINDOW = 6;
+/** A run of one-row paragraphs hides the pitch, so the column's tightest rows bound it. */
+const TIGHTEST_PITCH_QUANTILE = 0.1;
+const MAX_PITCH_VARIATION = 0.35;
 
 /** Measures each row of one column against that column's margins and line pitch. */
 export function measureRows(rows: readonly LayoutLine[][], lineSize: number): TextRow[] {
@@ -35,7 +38,7 @@ export function measureRows(rows: readonly LayoutLine[][], lineSize: number): Te
       text,
       left: left / lineSize - (HALF_CELL_START.test(text) ? HALF_CELL : 0),
       right: right / lineSize + (HALF_CELL_END.test(text) ? HALF_CELL : 0),
-      y: getTypicalValue(row, (line) => line.centerY) / lineSize,
+      y: getTypicalValue(row, (line) => getYAt(line, line.left)) / lineSize,
     };
   });
   const indents = measureInsets(boxes.map(({ left, y }) => ({ x: left, y })));
@@ -63,11 +66,12 @@ function measureInsets(points: EdgePoint[]): number[] {
 
 function measureExtraSpaces(rowPositions: number[]): number[] {
   const distances = listPairs(rowPositions).map(([y, nextY]) => nextY - y);
+  const maxPitch = getQuantile(distances, TIGHTEST_PITCH_QUANTILE) + MAX_PITCH_VARIATION;
   return distances.map((distance, index) => {
     const nearbyDistances = distances.slice(
       Math.max(0, index - PITCH_WINDOW),
       index + PITCH_WINDOW + 1,
     );
-    return distance - getQuantile(nearbyDistances, PITCH_QUANTILE);
+    return distance - Math.min(getQuantile(nearbyDistances, PITCH_QUANTILE), maxPitch);
   });
 }

@@ -3,7 +3,7 @@ import type { TextRange } from "@/domain/text/types";
 
 /** A run of terminators with its closing marks and any note reference, or a run of line breaks. */
 const BOUNDARY_CANDIDATE =
-  /([.!?…。｡．！？]+(?: \.(?!\w))*)(["'”’»)\]」』）】*_]*(?:[ \u00a0\u202f]»(?!\p{L}))?)(?:\[\d+\]|[⁰¹²³⁴-⁹†]+)*|\n\s*/gu;
+  /([。｡．]+|[.!?…！？]+[。｡]?(?: \.(?!\w))*)(["'”’»)\]」』）】*_]*(?:[ \u00a0\u202f]»(?!\p{L}))?)(?:\[\d+\]|[⁰¹²³⁴-⁹†]+)*|\n\s*/gu;
 
 /** Abbreviations that a name or a continuation always follows. */
 const TITLE_ABBREVIATION =
@@ -17,7 +17,13 @@ const LIST_NUMBER = /(^|\n)\s*\d{1,3}$/;
 
 /** A particle that attaches a quotation to its sentence: 「はい。」と答えた。 */
 const QUOTATIVE_PARTICLE = /^(と(?!ころ[がで]|ても|にかく|うとう|きどき|つぜん)|って|など|[、，])/;
-const LOWER_CASE_START = /^[(—–-]?\s?\p{Ll}/u;
+/** A particle that follows a quoted title or term: 『海』を読む。 */
+const CASE_PARTICLE = /^[をのがはに。]/;
+const LOWER_CASE_START = /^(\(|[—–] ?)?\p{Ll}/u;
+/** A speaker's name with a verb of speech, ending its clause: “Stop!” Marta cried. */
+const DIALOGUE_TAG =
+  /^(\p{Lu}\p{L}*\.?\s){1,3}(said|asked|cried|replied|answered|shouted|whispered|exclaimed|demanded|called|muttered|repeated)(\s(\w+ly|him|her|again))?[.,;]/u;
+const LIST_MARKER = /^([-*•] |・|\d{1,3}[.)] )/;
 
 /** Bounds the text inspected around each candidate, which keeps the split linear. */
 const CONTEXT_LENGTH = 160;
@@ -70,7 +76,8 @@ function isSentenceEnd(
     return !(canBeQuoted && QUOTATIVE_PARTICLE.test(nextText));
   }
   if (!/^\s/.test(after) || LOWER_CASE_START.test(nextText)) return false;
-  if (closingMarks !== "" || /[!?]/.test(terminator)) return true;
+  if (/[!?]/.test(terminator)) return closingMarks === "" || !DIALOGUE_TAG.test(nextText);
+  if (closingMarks !== "") return true;
   if (terminator === ".") return !isAbbreviation(before, nextText);
   // An ellipsis may open a sentence, and "I" is capitalised in mid-sentence too.
   return /[^\s"“‘] ?$/.test(before.slice(-2)) && !/^I\b/.test(nextText);
@@ -84,12 +91,11 @@ function isAbbreviation(before: string, nextText: string): boolean {
 
 function isParagraphBreak(before: string, lineBreaks: string, after: string): boolean {
   const hasBlankLineOrIndent = /[\n\u3000]/.test(lineBreaks.slice(1));
-  if (hasBlankLineOrIndent) return true;
+  if (hasBlankLineOrIndent || LIST_MARKER.test(after)) return true;
   const line = before.slice(before.lastIndexOf("\n") + 1).trim();
   // A final period was already judged by isSentenceEnd.
   if (LOWER_CASE_START.test(after) || /[.,;、，-]$/.test(line)) return false;
-  if (/[」』]$/.test(line) && !/^[ぁ-ん、。]/.test(after)) return true;
-  if (/[」』]$/.test(line) && QUOTATIVE_PARTICLE.test(after)) return false;
+  if (/[」』]$/.test(line)) return !QUOTATIVE_PARTICLE.test(after) && !CASE_PARTICLE.test(after);
   return !isHardWrapped(line, after.split("\n", 1).join(""));
 }
 
