@@ -26,7 +26,7 @@ const MIN_FULL_LINE_RATIO = 0.85;
 const MIN_FULL_LINE_EMS = 15;
 /** Ink heights of Latin letters in ems, tallest first. */
 const ASCENTS = [
-  { pattern: /[À-ÅÈ-ÖÙ-Ý]/, height: 0.88 },
+  { pattern: /[À-ÅÈ-ÖÙ-Ý]/, height: 0.91 },
   { pattern: /[bdfhkl]/, height: 0.73 },
   { pattern: /[^acegmnopqrsuvwxyz .,-]/, height: 0.69 },
 ];
