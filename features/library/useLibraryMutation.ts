@@ -36,22 +36,25 @@ export function useLibraryMutation<Input, Result>(
 
   const mutation = useMutation({
     mutationFn: (input: Input) => operation(library, input),
-    onSuccess: async (result) => {
-      onSuccess?.(result);
-      if (refreshesQueries) await invalidateLibrary();
-    },
+    onSuccess: (result) => onSuccess?.(result),
     onError: (error) => {
       const message = errorMessage ?? t("common.writeError");
       showErrorToast(isStorageFullError(error) ? t("common.storageFull") : message);
+    },
+    onSettled: () => {
+      isRunningRef.current = false;
     },
   });
 
   async function runOnce(input: Input): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    // onError has reported a rejection.
-    await mutation.mutateAsync(input).catch(() => undefined);
-    isRunningRef.current = false;
+    try {
+      await mutation.mutateAsync(input);
+      if (refreshesQueries) await invalidateLibrary();
+    } catch {
+      // onError has told the user.
+    }
   }
 
   return { run: runOnce, isRunning: mutation.isPending };
