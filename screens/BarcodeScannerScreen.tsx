@@ -4,11 +4,13 @@ import { useTranslation } from "react-i18next";
 import { DarkScreen } from "@/components/shared/DarkScreen";
 import { IsbnScanner } from "@/features/bookSearch/IsbnScanner";
 import { CameraGate } from "@/features/capture/CameraGate";
+import { useCameraStatus } from "@/features/capture/useCameraStatus";
 import { CloseHeader } from "@/features/shell/CloseHeader";
 import type { ScreenProps } from "@/navigation/types";
 
 export function BarcodeScannerScreen({ navigation }: ScreenProps<"BarcodeScanner">): ReactElement {
   const { t } = useTranslation();
+  const camera = useCameraStatus();
 
   function handleScan(scannedIsbn: string): void {
     navigation.popTo("BookSearch", { scannedIsbn }, { merge: true });
@@ -17,7 +19,9 @@ export function BarcodeScannerScreen({ navigation }: ScreenProps<"BarcodeScanner
   return (
     <DarkScreen>
       <CloseHeader title={t("books.scanner.title")} />
-      <CameraGate>{(onError) => <IsbnScanner onScan={handleScan} onError={onError} />}</CameraGate>
+      <CameraGate camera={camera}>
+        <IsbnScanner onScan={handleScan} onError={camera.reportFailure} />
+      </CameraGate>
     </DarkScreen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/primitives/IconButton";
 import { DarkScreen } from "@/components/shared/DarkScreen";
 import { CameraGate } from "@/features/capture/CameraGate";
+import { useCameraStatus } from "@/features/capture/useCameraStatus";
 import { useCaptureTitle } from "@/features/capture/useCaptureTitle";
 import { Viewfinder } from "@/features/capture/Viewfinder";
 import { CloseHeader } from "@/features/shell/CloseHeader";
@@ -11,20 +12,23 @@ import type { ScreenProps } from "@/navigation/types";
 
 export function CaptureScreen({ route }: ScreenProps<"Capture">): ReactElement {
   const { t } = useTranslation();
+  const camera = useCameraStatus();
   const title = useCaptureTitle(route.params);
   const [isFlashOn, setIsFlashOn] = useState(false);
   return (
     <DarkScreen>
       <CloseHeader title={title}>
-        <IconButton
-          icon={isFlashOn ? "flash" : "flash-off-outline"}
-          color={isFlashOn ? "marker" : "textPrimary"}
-          label={isFlashOn ? t("capture.camera.flashOff") : t("capture.camera.flashOn")}
-          onPress={() => setIsFlashOn(!isFlashOn)}
-        />
+        {camera.state === "available" && (
+          <IconButton
+            icon={isFlashOn ? "flash" : "flash-off-outline"}
+            color={isFlashOn ? "marker" : "textPrimary"}
+            label={isFlashOn ? t("capture.camera.flashOff") : t("capture.camera.flashOn")}
+            onPress={() => setIsFlashOn(!isFlashOn)}
+          />
+        )}
       </CloseHeader>
-      <CameraGate>
-        {(onError) => <Viewfinder request={route.params} isFlashOn={isFlashOn} onError={onError} />}
+      <CameraGate camera={camera}>
+        <Viewfinder request={route.params} isFlashOn={isFlashOn} onError={camera.reportFailure} />
       </CameraGate>
     </DarkScreen>
   );

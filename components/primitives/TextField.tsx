@@ -26,6 +26,8 @@ export interface TextFieldProps extends Pick<
   onChangeText: (text: string) => void;
   onSubmitEditing?: () => void;
   errorMessage?: string;
+  /** For a narrow field, whose parent shows `FieldError` across the full row. */
+  isErrorMessageHidden?: boolean;
   /** Makes the field multiline, with this height and its own scrolling. */
   multilineHeight?: number;
   textVariant?: "body" | "reading";
@@ -37,11 +39,21 @@ function renderUncontrolledInput(inputProps: TextInputProps): ReactElement {
   return <NativeTextInput {...inputProps} value={undefined} />;
 }
 
+export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  if (message === undefined) return null;
+  return (
+    <AppText role="alert" variant="metadata" color="error">
+      {message}
+    </AppText>
+  );
+}
+
 export function TextField({
   label,
   isLabelHidden = false,
   initialText,
   errorMessage,
+  isErrorMessageHidden = false,
   multilineHeight,
   textVariant = "body",
   style,
@@ -74,11 +86,7 @@ export function TextField({
         dense
         {...inputProps}
       />
-      {errorMessage !== undefined && (
-        <AppText role="alert" variant="metadata" color="error">
-          {errorMessage}
-        </AppText>
-      )}
+      {!isErrorMessageHidden && <FieldError message={errorMessage} />}
     </View>
   );
 }

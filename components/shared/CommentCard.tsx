@@ -34,7 +34,7 @@ export function CommentCard({
       >
         {text}
       </AppText>
-      <Icon name="pencil-outline" size={18} color="textTertiary" />
+      <Icon name="create-outline" size={18} color="textTertiary" />
     </Card>
   );
 }

@@ -45,7 +45,7 @@ export function NoticeBanner({
 const styles = StyleSheet.create({
   banner: { borderRadius: radius.menu },
   // Negative margins cancel Paper's own, which suit a full-width banner.
-  content: { marginTop: -spacing.md },
-  action: { marginTop: -spacing.md, marginRight: spacing.xs },
+  content: { marginTop: -spacing.md, marginBottom: -spacing.xs },
+  action: { marginTop: -spacing.md, marginBottom: 0, marginRight: spacing.xs },
   actionContent: { minHeight: size.touchTarget },
 });

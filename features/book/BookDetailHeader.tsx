@@ -57,7 +57,7 @@ export function BookDetailHeader({ contents, onAddPage }: BookDetailHeaderProps)
   const menuItems: MenuItem[] = [
     {
       label: t("common.edit"),
-      icon: "pencil-outline",
+      icon: "create-outline",
       onPress: () => navigation.navigate("BookForm", { bookId }),
     },
     {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/primitives/AppText";
 import { Pill } from "@/components/primitives/Pill";
@@ -38,34 +38,22 @@ export function PageTools({
             {isRecognizing ? t("capture.editor.recognizing") : t("capture.editor.hint")}
           </AppText>
         </View>
-        <View style={styles.nextPage}>
+        <View style={styles.pills}>
           <Pill
-            icon="add"
-            label={t("capture.editor.addNextPage")}
+            icon="refresh"
+            label={t("capture.editor.rotate")}
             isDisabled={isRecognizing}
-            onPress={actions.addNextPage}
+            onPress={actions.rotatePage}
+          />
+          <Pill
+            icon="camera-outline"
+            label={t("capture.editor.retake")}
+            isDisabled={isRecognizing}
+            onPress={actions.retakePage}
           />
         </View>
       </PageImageStrip>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.pillRow}
-        contentContainerStyle={styles.pills}
-      >
-        <Pill
-          icon="refresh"
-          label={t("capture.editor.rotate")}
-          isDisabled={isRecognizing}
-          onPress={actions.rotatePage}
-        />
-        <Pill
-          icon="camera-outline"
-          label={t("capture.editor.retake")}
-          isDisabled={isRecognizing}
-          onPress={actions.retakePage}
-        />
+      <View style={styles.pills}>
         <Pill
           icon="return-down-back"
           label={t("capture.editor.keepLineBreaks")}
@@ -73,7 +61,13 @@ export function PageTools({
           isDisabled={isRecognizing}
           onPress={actions.toggleLineBreaks}
         />
-      </ScrollView>
+        <Pill
+          icon="add"
+          label={t("capture.editor.addNextPage")}
+          isDisabled={isRecognizing}
+          onPress={actions.addNextPage}
+        />
+      </View>
       {(lastStatus === "empty" || lastStatus === "failed") && (
         <NoticeBanner tone="warning" message={t("capture.editor.noText")} />
       )}
@@ -85,7 +79,5 @@ const styles = StyleSheet.create({
   tools: { gap: spacing.md },
   status: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: spacing.xl },
   statusText: { flexShrink: 1 },
-  nextPage: { alignItems: "flex-start" },
-  pillRow: { marginHorizontal: -spacing.lg },
-  pills: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxs },
+  pills: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

@@ -22,7 +22,7 @@ export function PhraseDetailHeader({ phrase, onEditText }: PhraseDetailHeaderPro
   const { copy, share, quoteImage } = getSharingActions(phrase);
 
   const menuItems: MenuItem[] = [
-    { label: t("phrases.actions.editText"), icon: "pencil-outline", onPress: onEditText },
+    { label: t("phrases.actions.editText"), icon: "create-outline", onPress: onEditText },
     quoteImage,
     {
       label: t("common.delete"),

@@ -1,14 +1,14 @@
 import { useEffect, useRef, useState, type ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/primitives/AppText";
 import { HighlightedText } from "@/components/shared/HighlightedText";
 import type { TextRange } from "@/domain/text/types";
 import { spacing, typography } from "@/theme";
 
-const { lineHeight } = typography.reading;
-/** The highlight's own first line, and two lines of context above it. */
-const SCROLL_MARGIN = 3 * lineHeight;
+const MIN_VISIBLE_LINE_COUNT = 7;
+/** The highlight starts on this line of the viewport, below two lines of context. */
+const HIGHLIGHT_LINE_NUMBER = 3;
 
 interface SourceContextProps {
   text: string;
@@ -18,30 +18,40 @@ interface SourceContextProps {
 /** Fills the rest of the screen and scrolls on its own, so the phrase above it stays in view. */
 export function SourceContext({ text, range }: SourceContextProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
-  const [rangeOffset, setRangeOffset] = useState(0);
+  const lineHeight = typography.reading.lineHeight * useWindowDimensions().fontScale;
+  const [precedingHeight, setPrecedingHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
 
-  // A scroll view clamps to its current content, so this repeats once that is measured.
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: Math.max(rangeOffset - SCROLL_MARGIN, 0), animated: false });
-  }, [rangeOffset, contentHeight]);
+    const highlightOffset = precedingHeight - HIGHLIGHT_LINE_NUMBER * lineHeight;
+    // Rounded to whole lines, so that the top line is not cut in half at the end of the text.
+    const maxOffset = Math.floor((contentHeight - viewportHeight) / lineHeight) * lineHeight;
+    scrollRef.current?.scrollTo({
+      y: Math.max(Math.min(highlightOffset, maxOffset), 0),
+      animated: false,
+    });
+  }, [precedingHeight, contentHeight, viewportHeight, lineHeight]);
 
   return (
-    <View style={styles.viewport}>
+    <View
+      style={styles.viewport}
+      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+    >
       <ScrollView
         ref={scrollRef}
         nestedScrollEnabled
         alwaysBounceVertical={false}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         style={StyleSheet.absoluteFill}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ paddingBottom: lineHeight + spacing.sm }}
       >
         {/* Text layout reports no offsets, so an invisible copy of the preceding text measures it. */}
         {range && (
           <View
             aria-hidden
             style={styles.measurer}
-            onLayout={(event) => setRangeOffset(event.nativeEvent.layout.height)}
+            onLayout={(event) => setPrecedingHeight(event.nativeEvent.layout.height)}
           >
             <AppText variant="reading">{text.slice(0, range.start)}</AppText>
           </View>
@@ -58,7 +68,6 @@ export function SourceContext({ text, range }: SourceContextProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  viewport: { flexGrow: 1, minHeight: 7 * lineHeight },
-  content: { paddingBottom: spacing.lg },
+  viewport: { flexGrow: 1, minHeight: MIN_VISIBLE_LINE_COUNT * typography.reading.lineHeight },
   measurer: { position: "absolute", left: 0, right: 0, opacity: 0 },
 });

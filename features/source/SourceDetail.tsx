@@ -50,7 +50,7 @@ export function SourceDetail({ contents, notice }: SourceDetailProps): ReactElem
   }
 
   const menuItems: MenuItem[] = [
-    { label: t("sources.detail.editDetails"), icon: "pencil-outline", onPress: openEditor },
+    { label: t("sources.detail.editDetails"), icon: "create-outline", onPress: openEditor },
     {
       label: t("sources.detail.delete"),
       icon: "trash-outline",
@@ -91,7 +91,7 @@ export function SourceDetail({ contents, notice }: SourceDetailProps): ReactElem
         <Button
           variant="secondary"
           isCompact
-          icon="pencil-outline"
+          icon="create-outline"
           label={t("sources.editText")}
           onPress={openEditor}
           style={styles.action}

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, type ReactElement } from "react";
-import { useController, type Control } from "react-hook-form";
+import { useController, useFormState, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { FieldError } from "@/components/primitives/TextField";
 import { FormField } from "@/components/shared/FormField";
 import { MAX_LENGTH } from "@/domain/limits";
 import type { SourceFields } from "@/domain/source/types";
@@ -36,6 +37,7 @@ export function SourceFormFields({
   const navigation = useRootNavigation();
   const window = useWindowDimensions();
   const { field: bookField } = useController({ control, name: "bookId" });
+  const { errors } = useFormState({ control, name: "pageLabel" });
 
   const selectNewBook = useEffectEvent((bookId: string) => {
     bookField.onChange(bookId);
@@ -77,9 +79,11 @@ export function SourceFormFields({
           keyboardType="numbers-and-punctuation"
           autoCapitalize="none"
           autoCorrect={false}
+          isErrorMessageHidden
           style={styles.pageLabel}
         />
       </View>
+      <FieldError message={errors.pageLabel?.message} />
       <FormField
         control={control}
         name="comment"

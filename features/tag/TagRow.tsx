@@ -37,7 +37,7 @@ export function TagRow({
   const startDrag = useReorderableDrag();
 
   const menuItems: MenuItem[] = [
-    { label: t("tags.list.edit"), icon: "pencil-outline", onPress: onEdit },
+    { label: t("tags.list.edit"), icon: "create-outline", onPress: onEdit },
   ];
   if (onMoveUp)
     menuItems.push({ label: t("tags.list.moveUp"), icon: "arrow-up", onPress: onMoveUp });
