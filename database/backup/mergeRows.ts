@@ -34,8 +34,8 @@ async function mergeTable<Row>(
 }
 
 /**
- * Re-anchors each phrase whose range does not hold in the source text that won. A phrase that had
- * lost its range is searched for again only in `keptSourceIds`, whose text it has not seen.
+ * Re-anchors each phrase in the source text that won. A phrase that had lost its range is searched
+ * for again only in `keptSourceIds`, whose text can differ from the backup's.
  */
 async function anchorToLocalSources(
   local: QueryHandle,
@@ -50,11 +50,8 @@ async function anchorToLocalSources(
   const sourceTexts = new Map(localSources.map((source) => [source.id, source.text]));
 
   return backupPhrases.map((phrase) => {
-    const sourceText = sourceTexts.get(phrase.sourceId) ?? "";
-    const needsAnchor = phrase.rangeValid
-      ? sourceText.slice(phrase.start, phrase.end) !== phrase.anchorText
-      : keptSourceIds.has(phrase.sourceId);
-    return needsAnchor ? { ...phrase, ...reanchorPhrase(sourceText, phrase) } : phrase;
+    if (!phrase.rangeValid && !keptSourceIds.has(phrase.sourceId)) return phrase;
+    return { ...phrase, ...reanchorPhrase(sourceTexts.get(phrase.sourceId) ?? "", phrase) };
   });
 }
 

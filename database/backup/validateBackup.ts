@@ -19,8 +19,10 @@ async function readPragma(connection: SqlConnection, pragma: string): Promise<Sq
 }
 
 async function validateHeader(connection: SqlConnection, byteCount: number | null): Promise<void> {
-  const pageCount = Number(await readPragma(connection, "page_count"));
-  if (pageCount === 0) throw new InvalidBackupError("empty", "page_count=0");
+  // SQLite opens an empty file as a database that has never had a table.
+  if ((await readPragma(connection, "schema_version")) === 0) {
+    throw new InvalidBackupError("empty", "schema_version=0");
+  }
 
   const applicationId = await readPragma(connection, "application_id");
   if (applicationId !== BACKUP_APPLICATION_ID) {
@@ -28,6 +30,7 @@ async function validateHeader(connection: SqlConnection, byteCount: number | nul
   }
 
   // SQLite reads the missing end of a last page as zeros, which inside an image it cannot detect.
+  const pageCount = Number(await readPragma(connection, "page_count"));
   const expectedByteCount = pageCount * Number(await readPragma(connection, "page_size"));
   if (byteCount !== null && byteCount < expectedByteCount) {
     const detail = `byteCount=${byteCount}, expectedByteCount=${expectedByteCount}`;

@@ -11,6 +11,7 @@ import { OCR_STATUSES } from "@/domain/source/types";
 import { normalizeTagName } from "@/domain/tag/normalizeTagName";
 
 import { LIBRARY_TABLES } from "./copyTables";
+import { backupImages } from "./format";
 import { listBackupFileNames } from "./images";
 
 /** The largest time that a `Date` can hold. */
@@ -47,13 +48,14 @@ function hasDeclaredType(column: SQLiteColumn): SQL {
   if (column.dataType === "number")
     return sql`${column} between ${-MAX_INTEGER} and ${MAX_INTEGER}`;
   if (column.dataType === "json") return sql`json_valid(${column}) and ${column} like '[%'`;
+  if (column.getSQLType() === "blob") return sql`typeof(${column}) = 'blob'`;
   const isText = sql`typeof(${column}) = 'text'`;
   // An id becomes part of an image's file name.
-  return column.primary ? sql`${isText} and ${column} not glob '*[^A-Za-z0-9_-]*'` : isText;
+  return column.name === "id" ? sql`${isText} and ${column} not glob '*[^A-Za-z0-9_-]*'` : isText;
 }
 
 async function validateColumnTypes(backup: QueryHandle): Promise<void> {
-  for (const table of LIBRARY_TABLES) {
+  for (const table of [...LIBRARY_TABLES, backupImages]) {
     const violations = Object.values(getTableColumns(table)).map(
       (column) => sql`(${column} is not null and not (${hasDeclaredType(column)}))`,
     );

@@ -66,5 +66,5 @@ export function RestorePreviewView({
 
 const styles = StyleSheet.create({
   content: { ...contentColumn, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
-  summary: { gap: spacing.sm },
+  summary: { gap: spacing.md },
 });
