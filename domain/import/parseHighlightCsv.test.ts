@@ -76,6 +76,15 @@ test.each([
   expect(highlights).toMatchObject([{ pageLabel }]);
 });
 
+test("an unquoted tab-separated cell may start with a quotation mark", () => {
+  const { highlights } = parseLines("Highlight\tTitle", '"Wait," she said.\tSalt Roads', "Tide.\t");
+
+  expect(highlights).toMatchObject([
+    { text: '"Wait," she said.', bookTitle: "Salt Roads" },
+    { text: "Tide." },
+  ]);
+});
+
 test("one unambiguous date settles the day and month order of the column", () => {
   const { highlights } = parseLines("Highlight,Date", "a,01/02/2024", "b,25/02/2024");
 

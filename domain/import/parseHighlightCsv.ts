@@ -41,7 +41,7 @@ export function parseHighlightCsv(fileText: string): HighlightParseResult {
 }
 
 function readDataRows(csvText: string, { delimiter, rowIndex, fields }: CsvHeader): DataRow[] {
-  const { data, errors } = Papa.parse<string[]>(csvText, { delimiter, newline: "\n" });
+  const { data, errors } = splitCells(csvText, delimiter);
   const misquotedRowIndexes = new Set(errors.map(({ row }) => row));
 
   function findSyntaxError(cells: string[], index: number): SkipReason | null {
@@ -53,6 +53,17 @@ function readDataRows(csvText: string, { delimiter, rowIndex, fields }: CsvHeade
   return data
     .map((cells, index) => ({ cells, syntaxError: findSyntaxError(cells, index) }))
     .filter(({ cells }, index) => index > rowIndex && hasValue(cells));
+}
+
+function splitCells(csvText: string, delimiter: string): Papa.ParseResult<string[]> {
+  const options = { delimiter, newline: "\n" } as const;
+  const result = Papa.parse<string[]>(csvText, options);
+  // Many programs never quote a tab-separated cell, so its opening quotation mark is dialogue.
+  const isUnquoted =
+    delimiter === "\t" &&
+    result.errors.some(({ code }) => code === "InvalidQuotes") &&
+    !csvText.includes('""');
+  return isUnquoted ? Papa.parse<string[]>(csvText, { ...options, fastMode: true }) : result;
 }
 
 function hasValue(cells: readonly string[]): boolean {

@@ -2,7 +2,6 @@ import { updateBook } from "@/database/queries/books";
 import { deletePhrases } from "@/database/queries/phrases";
 import { searchPhrases } from "@/database/queries/searchPhrases";
 import { countPages, listPages } from "@/database/queries/sources";
-import * as schema from "@/database/schema";
 import { isStorageFullError } from "@/features/library/isStorageFullError";
 import type { Library } from "@/features/library/types";
 import { TaskCancelledError } from "@/features/task/taskControl";
@@ -10,6 +9,7 @@ import { formatClippings } from "@/tests/support/clippings";
 import { createLibraryServices, createTestLibrary } from "@/tests/support/createTestLibrary";
 import { createNumberedCsv, importFile } from "@/tests/support/importFiles";
 import { openNodeConnection } from "@/tests/support/openNodeConnection";
+import { readSnapshot } from "@/tests/support/readSnapshot";
 import { seedBook } from "@/tests/support/seedLibrary";
 
 const LONG_TEXT = "The tide came in late again. ".repeat(100).trim();
@@ -18,14 +18,8 @@ const CLIPPINGS = formatClippings([
   { kind: "Note", text: "Which one?" },
 ]);
 
-function readRows({ database }: Library) {
-  return database.runQuery(async (handle) => ({
-    books: await handle.select().from(schema.books),
-    sources: await handle.select().from(schema.sources),
-    phrases: await handle.select().from(schema.phrases),
-    tags: await handle.select().from(schema.tags),
-    phraseTags: await handle.select().from(schema.phraseTags),
-  }));
+async function readRows(library: Library) {
+  return (await readSnapshot(library)).tables;
 }
 
 async function findPhrases({ database }: Library, query = "") {

@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/primitives/AppText";
+import { Button } from "@/components/primitives/Button";
+import type { IconName } from "@/components/primitives/Icon";
+import { BottomBar } from "@/components/shared/BottomBar";
+import { IconTile } from "@/components/shared/IconTile";
+import { OptionRow } from "@/components/shared/OptionRow";
+import { StatusView } from "@/components/shared/StatusView";
+import { EXPORT_FORMATS, type ExportFormat } from "@/domain/export/types";
+import { BookCover } from "@/features/book/BookCover";
+import { spacing } from "@/theme";
+
+import type { ExportSummary } from "./useExportSummary";
+
+const FORMAT_ICONS: Record<ExportFormat, IconName> = {
+  markdown: "document-text-outline",
+  csv: "grid-outline",
+};
+
+interface ExportOptionsProps extends ExportSummary {
+  selectedFormat: ExportFormat;
+  onSelectFormat: (format: ExportFormat) => void;
+  onConfirm: () => void;
+}
+
+export function ExportOptions({
+  book,
+  phraseCount,
+  selectedFormat,
+  onSelectFormat,
+  onConfirm,
+}: ExportOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  if (phraseCount === 0) {
+    return (
+      <StatusView
+        graphic="share-outline"
+        title={t("export.empty.title")}
+        message={t("export.empty.message")}
+      />
+    );
+  }
+
+  return (
+    <>
+      <StatusView
+        graphic={book ? <BookCover book={book} width={84} /> : "share-outline"}
+        title={t(book ? "export.options.bookTitle" : "export.options.libraryTitle")}
+        message={t("export.options.message", { count: phraseCount })}
+      >
+        <View role="radiogroup" style={styles.formats}>
+          {EXPORT_FORMATS.map((format) => (
+            <OptionRow
+              key={format}
+              role="radio"
+              leading={<IconTile icon={FORMAT_ICONS[format]} />}
+              label={t(`export.formats.${format}.name`)}
+              detail={t(`export.formats.${format}.detail`)}
+              isChecked={format === selectedFormat}
+              onPress={() => onSelectFormat(format)}
+            />
+          ))}
+        </View>
+        <AppText variant="smallBody" color="textTertiary" isCentered>
+          {t("export.options.notBackup")}
+        </AppText>
+      </StatusView>
+      <BottomBar>
+        <Button label={t("export.options.confirm")} onPress={onConfirm} />
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Cancels the rows' own side margins, which suit a full-width sheet.
+  formats: { marginHorizontal: -spacing.lg, marginBottom: spacing.sm },
+});
