@@ -63,6 +63,15 @@ describe("books", () => {
       { book: renamedBook, highlights: [{ text: "We waited." }] },
     ]);
   });
+
+  test("a new book is not taken for a renamed one while the file still names the original", () => {
+    const createdAt = new Date(PHRASE.createdAt);
+    const highlights = [{ bookTitle: "Other", createdAt }, { createdAt }];
+
+    expect(createPlan(highlights, [BOOK], [PHRASE]).books).toMatchObject([
+      { book: { id: null, title: "Other" } },
+    ]);
+  });
 });
 
 describe("duplicates", () => {

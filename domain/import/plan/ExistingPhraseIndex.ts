@@ -6,6 +6,7 @@ import type { ExistingPhrase, TargetBook } from "./types";
 /** Finds the library's phrases by their text, as first saved or as edited since. */
 export class ExistingPhraseIndex {
   private readonly phrasesByText = new Map<string, Set<ExistingPhrase>>();
+  private readonly namedBookIds = new Set<string | null>();
 
   constructor(phrases: readonly ExistingPhrase[]) {
     for (const phrase of phrases) {
@@ -15,9 +16,21 @@ export class ExistingPhraseIndex {
     }
   }
 
+  /**
+   * Records that the file names this book, which was therefore not renamed. Otherwise a heading
+   * highlighted in two books on one day would make the second look like a renamed first.
+   */
+  markBookAsNamed(bookId: string): void {
+    this.namedBookIds.add(bookId);
+  }
+
   /** The same text and date identify an earlier import even after its book was renamed. */
   findEarlierImport({ text, createdAt }: Highlight): ExistingPhrase | undefined {
-    return this.findPhrase(text, (phrase) => phrase.createdAt === createdAt?.getTime());
+    return this.findPhrase(
+      text,
+      (phrase) =>
+        phrase.createdAt === createdAt?.getTime() && !this.namedBookIds.has(phrase.bookId),
+    );
   }
 
   /**

@@ -24,13 +24,12 @@ export function groupByBook(
   }
 
   function resolveBook(group: readonly Highlight[]): TargetBook | null {
-    const { bookTitle: title, author = null } = group[0] ?? {};
-    if (!title) return null;
-    const newBook: TargetBook = { id: null, title, author, thumbnailPath: null };
+    const newBook = createNewBook(group);
+    if (!newBook) return null;
     const book = bookIndex.findMatch(newBook) ?? findRenamedBook(group) ?? newBook;
     if (book.id === null) {
       // A new book takes its author from the first of its highlights that names one.
-      book.author ??= author;
+      book.author ??= newBook.author;
       bookIndex.add(book);
     }
     return book;
@@ -39,8 +38,18 @@ export function groupByBook(
   const groups = groupBy(highlights, ({ bookTitle, author }) =>
     JSON.stringify([bookTitle, author]),
   );
+  for (const group of groups.values()) {
+    const newBook = createNewBook(group);
+    const namedBookId = newBook && bookIndex.findMatch(newBook)?.id;
+    if (namedBookId) phraseIndex.markBookAsNamed(namedBookId);
+  }
   return [...groupBy(groups.values(), resolveBook)].map(([book, bookGroups]) => ({
     book,
     highlights: bookGroups.flat(),
   }));
+}
+
+function createNewBook([highlight]: readonly Highlight[]): TargetBook | null {
+  if (!highlight?.bookTitle) return null;
+  return { id: null, title: highlight.bookTitle, author: highlight.author, thumbnailPath: null };
 }
