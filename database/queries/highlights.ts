@@ -1,4 +1,4 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { phrases, sources } from "@/database/schema";
 import type { QueryHandle } from "@/database/types";
@@ -17,10 +17,7 @@ export function listExistingPhrases(handle: QueryHandle): Promise<ExistingPhrase
     .innerJoin(sources, eq(sources.id, phrases.sourceId));
 }
 
-/**
- * The phrases of one book or of the library: oldest source first, then in text order.
- * The rowid keeps the file order of imported highlights that share a date.
- */
+/** The phrases of one book or of the library: oldest source first, then in text order. */
 export async function listPhraseIdsForExport(
   handle: QueryHandle,
   bookId: string | undefined,
@@ -30,6 +27,6 @@ export async function listPhraseIdsForExport(
     .from(phrases)
     .innerJoin(sources, eq(sources.id, phrases.sourceId))
     .where(bookId === undefined ? undefined : eq(sources.bookId, bookId))
-    .orderBy(sources.createdAt, sql`${sources}.rowid`, phrases.start);
+    .orderBy(sources.createdAt, sources.id, phrases.start);
   return rows.map((row) => row.id);
 }

@@ -20,7 +20,11 @@ export function importHighlights(
   plan: ImportPlan,
   reportProgress: ReportProgress,
 ): Promise<void> {
-  const context: RowContext = { generateId, importedAt: Date.now() };
+  const idCount = plan.bookCount + plan.newTagNames.length + 2 * plan.phraseCount;
+  const context: RowContext = {
+    generateId: createAscendingIdGenerator(generateId, idCount),
+    importedAt: Date.now(),
+  };
   return database.runTransaction(async (handle) => {
     const highlights = await insertNewBooks(handle, plan.books, context);
     const tagIdsByName = await insertNewTags(handle, plan.newTagNames, context);
@@ -37,6 +41,16 @@ export function importHighlights(
       await reportProgress((index + 1) / batches.length);
     }
   });
+}
+
+/**
+ * Ascending ids fill each index page once instead of at random, and keep highlights that share a
+ * date in file order wherever the id breaks the tie.
+ */
+function createAscendingIdGenerator(generateId: () => string, idCount: number): () => string {
+  const ids = Array.from({ length: idCount }, () => generateId()).sort();
+  let nextIndex = 0;
+  return () => ids[nextIndex++] ?? generateId();
 }
 
 /** Returns every planned highlight with the id of its book. */
