@@ -1,22 +1,21 @@
-import { and, desc, eq, inArray, not, or, sql, type SQL } from "drizzle-orm";
-import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+import { and, desc, eq, not, sql, type SQL } from "drizzle-orm";
 
-import { phrases, phraseTags, sources, sourceSearchTexts } from "@/database/schema";
+import { phrases, sources } from "@/database/schema";
 import type { Phrase, QueryHandle } from "@/database/types";
 import { normalizeSearchText } from "@/domain/search/normalizeSearchText";
 
+import { containsText, matchesFilter, type PhraseFilter } from "./phraseConditions";
 import { listPhraseItems, type PhraseItem } from "./phraseItems";
 import { isOneOf } from "./sqlHelpers";
 
+export type { PhraseFilter };
+
 export const PAGE_SIZE = 30;
 
-export interface PhraseFilter {
-  query?: string;
-  includesSourceText?: boolean;
-  /** A phrase must have all of them. */
-  tagIds?: readonly string[];
-  bookId?: string;
-}
+/** Most filters fill a page from this many phrases, so that the rest need not be read. */
+const LOOKAHEAD_COUNT = 1_000;
+
+const NEWEST_FIRST = sql`${desc(phrases.createdAt)}, ${desc(phrases.id)}`;
 
 export type PhraseCursor = Pick<Phrase, "createdAt" | "id">;
 
@@ -30,51 +29,35 @@ export interface PhraseSearchPage {
   nextCursor: PhraseCursor | null;
 }
 
-/** GLOB skips LIKE's case folding, which the normalised text does not need. */
-function containsText(column: SQLiteColumn, searchText: string): SQL {
-  const pattern = `*${searchText.replace(/[*?[]/g, "[$&]")}*`;
-  return sql`${column} glob ${pattern}`;
-}
-
-function hasSourceText(handle: QueryHandle, searchText: string): SQL {
-  const sourceIds = handle
-    .select({ id: sourceSearchTexts.sourceId })
-    .from(sourceSearchTexts)
-    .where(containsText(sourceSearchTexts.searchText, searchText));
-  return inArray(phrases.sourceId, sourceIds);
-}
-
-function hasAllTags(tagIds: readonly string[]): SQL {
-  const phraseIdsByTag = tagIds.map(
-    (tagId) =>
-      sql`select ${phraseTags.phraseId} from ${phraseTags} where ${eq(phraseTags.tagId, tagId)}`,
-  );
-  return sql`${phrases.id} in (${sql.join(phraseIdsByTag, sql` intersect `)})`;
-}
-
-function isInBook(handle: QueryHandle, bookId: string): SQL {
-  const sourceIds = handle
-    .select({ id: sources.id })
-    .from(sources)
-    .where(eq(sources.bookId, bookId));
-  return inArray(phrases.sourceId, sourceIds);
-}
-
-function isAfterCursor(cursor: PhraseCursor): SQL {
+function isAfterCursor(cursor: PhraseCursor | null): SQL {
+  if (!cursor) return sql`true`;
   return sql`(${phrases.createdAt}, ${phrases.id}) < (${cursor.createdAt}, ${cursor.id})`;
 }
 
-function matchesFilter(handle: QueryHandle, filter: PhraseFilter): SQL | undefined {
-  const { query = "", includesSourceText, tagIds = [], bookId } = filter;
-  const searchText = normalizeSearchText(query);
-  return and(
-    bookId ? isInBook(handle, bookId) : undefined,
-    tagIds.length > 0 ? hasAllTags(tagIds) : undefined,
-    or(
-      searchText ? containsText(phrases.searchText, searchText) : undefined,
-      searchText && includesSourceText ? hasSourceText(handle, searchText) : undefined,
-    ),
-  );
+/** Matches nothing when no more than `LOOKAHEAD_COUNT` phrases follow `cursor`. */
+function isWithinLookahead(cursor: PhraseCursor | null): SQL {
+  return sql`(${phrases.createdAt}, ${phrases.id}) > (
+    select ${phrases.createdAt}, ${phrases.id} from ${phrases} where ${isAfterCursor(cursor)}
+    order by ${NEWEST_FIRST} limit 1 offset ${LOOKAHEAD_COUNT}
+  )`;
+}
+
+async function listPageKeys(
+  handle: QueryHandle,
+  filter: PhraseFilter,
+  cursor: PhraseCursor | null,
+): Promise<PhraseCursor[]> {
+  function listKeysWhere(...conditions: (SQL | undefined)[]): Promise<PhraseCursor[]> {
+    return handle
+      .select({ createdAt: phrases.createdAt, id: phrases.id })
+      .from(phrases)
+      .where(and(isAfterCursor(cursor), ...conditions))
+      .orderBy(NEWEST_FIRST)
+      .limit(PAGE_SIZE);
+  }
+
+  const keys = await listKeysWhere(isWithinLookahead(cursor), matchesFilter(filter, "correlated"));
+  return keys.length === PAGE_SIZE ? keys : listKeysWhere(matchesFilter(filter, "materialized"));
 }
 
 /** Source texts by phrase id, for those of `phraseIds` that matched only through their source. */
@@ -99,13 +82,7 @@ export async function searchPhrases(
   filter: PhraseFilter,
   cursor: PhraseCursor | null = null,
 ): Promise<PhraseSearchPage> {
-  const keys = await handle
-    .select({ createdAt: phrases.createdAt, id: phrases.id })
-    .from(phrases)
-    .where(and(cursor ? isAfterCursor(cursor) : undefined, matchesFilter(handle, filter)))
-    .orderBy(desc(phrases.createdAt), desc(phrases.id))
-    .limit(PAGE_SIZE);
-
+  const keys = await listPageKeys(handle, filter, cursor);
   const phraseIds = keys.map((key) => key.id);
   const items = await listPhraseItems(handle, phraseIds);
   const sourceTexts = await getMatchedSourceTexts(handle, phraseIds, filter);
@@ -126,6 +103,6 @@ export async function listMatchingPhraseIds(
   const rows = await handle
     .select({ id: phrases.id })
     .from(phrases)
-    .where(matchesFilter(handle, filter));
+    .where(matchesFilter(filter, "materialized"));
   return rows.map((row) => row.id);
 }
