@@ -2,7 +2,6 @@ import { useScrollToTop } from "@react-navigation/native";
 import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useDebounce } from "use-debounce";
 
 import { SearchField } from "@/components/shared/SearchField";
 import { BackupNotice } from "@/features/backup/BackupNotice";
@@ -17,33 +16,24 @@ import { createStylesHook, spacing } from "@/theme";
 
 import { NoMatchesView } from "./NoMatchesView";
 import { PhraseList, type PhraseListRef } from "./PhraseList";
-import { PhrasesHeader } from "./PhrasesHeader";
-import { SelectionHeader } from "./SelectionHeader";
 import { SourceTextToggle } from "./SourceTextToggle";
-import { usePhraseSelection } from "./usePhraseSelection";
+import type { PhraseSelection } from "./usePhraseSelection";
 
-/** Long enough to merge a burst of keystrokes, and too short to feel. */
-const SEARCH_DEBOUNCE_MS = 60;
-
-export function PhraseBrowser(): ReactElement {
+export function PhraseBrowser({ selection }: { selection: PhraseSelection }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<PhraseListRef>(null);
   const tags = useTags();
-  const { query, includesSourceText, tagIds: requestedTagIds } = usePhraseFilterStore();
-  const tagIds = requestedTagIds.filter((tagId) => tags.some((tag) => tag.id === tagId));
-  const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
-  const selection = usePhraseSelection({ query: debouncedQuery, includesSourceText, tagIds });
+  const { query, includesSourceText } = usePhraseFilterStore();
   const isSearching = query.trim() !== "";
 
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0 });
-  }, [debouncedQuery, includesSourceText, requestedTagIds]);
+  }, [selection.filterKey]);
 
   return (
     <>
-      {selection.isActive ? <SelectionHeader selection={selection} /> : <PhrasesHeader />}
       <View style={styles.filters}>
         <SearchField
           label={t("phrases.list.search")}
@@ -59,7 +49,7 @@ export function PhraseBrowser(): ReactElement {
         {tags.length > 0 && (
           <TagFilterBar
             tags={tags}
-            selectedTagIds={tagIds}
+            selectedTagIds={selection.filter.tagIds ?? []}
             onChange={(ids) => updatePhraseFilter({ tagIds: ids })}
           />
         )}

@@ -11,27 +11,34 @@ import { useRootNavigation } from "@/features/shell/useRootNavigation";
 
 import { PhraseBrowser } from "./PhraseBrowser";
 import { PhrasesHeader } from "./PhrasesHeader";
+import { SelectionHeader } from "./SelectionHeader";
+import { usePhraseFilter } from "./usePhraseFilter";
+import { usePhraseSelection } from "./usePhraseSelection";
 
 /** The Phrases tab. Search and filters appear with the first phrase. */
 export function PhraseLibrary(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const countQuery = useLibraryQuery(["phraseCount"], countPhrases);
+  const selection = usePhraseSelection(usePhraseFilter());
 
-  if (countQuery.data) return <PhraseBrowser />;
   return (
     <>
-      <PhrasesHeader />
+      {selection.isActive ? <SelectionHeader selection={selection} /> : <PhrasesHeader />}
       <QueryView query={countQuery}>
-        {() => (
-          <StatusView graphic={<PageIllustration />} title={t("phrases.list.empty")}>
-            <Button
-              variant="link"
-              label={t("phrases.list.import")}
-              onPress={() => navigation.navigate("Import")}
-            />
-          </StatusView>
-        )}
+        {(phraseCount) =>
+          phraseCount > 0 ? (
+            <PhraseBrowser selection={selection} />
+          ) : (
+            <StatusView graphic={<PageIllustration />} title={t("phrases.list.empty")}>
+              <Button
+                variant="link"
+                label={t("phrases.list.import")}
+                onPress={() => navigation.navigate("Import")}
+              />
+            </StatusView>
+          )
+        }
       </QueryView>
     </>
   );

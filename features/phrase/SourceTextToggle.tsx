@@ -26,7 +26,7 @@ export function SourceTextToggle({ isOn, onChange }: SourceTextToggleProps): Rea
       >
         {label}
       </AppText>
-      <Switch accessibilityLabel={label} value={isOn} onValueChange={onChange} />
+      <Switch accessible accessibilityLabel={label} value={isOn} onValueChange={onChange} />
     </View>
   );
 }

@@ -7,6 +7,8 @@ import type { PhraseFilter } from "@/database/queries/searchPhrases";
 
 export interface PhraseSelection {
   filter: PhraseFilter;
+  /** Changes when the values in `filter` do. */
+  filterKey: string;
   selectedIds: readonly string[];
   isActive: boolean;
   setSelectedIds: (phraseIds: readonly string[]) => void;
@@ -34,5 +36,5 @@ export function usePhraseSelection(filter: PhraseFilter): PhraseSelection {
     }, [isActive]),
   );
 
-  return { filter, selectedIds, isActive, setSelectedIds };
+  return { filter, filterKey, selectedIds, isActive, setSelectedIds };
 }
