@@ -42,18 +42,21 @@ function storeLastPageImage(
   });
 }
 
-async function storeLastPagePhoto(
+/** Stores the photo as the last page of the draft that `buildDraft` returns. */
+async function storePhoto(
   library: Library,
-  draft: Draft,
   photoUri: string,
   writeDraft: DraftWriter,
-): Promise<void> {
+  buildDraft: () => Draft | Promise<Draft>,
+): Promise<Draft> {
   try {
+    const draft = await buildDraft();
     const preparedUri = await library.imageProcessor.prepareImage(
       photoUri,
       MAX_PAGE_IMAGE_LONG_EDGE,
     );
     await storeLastPageImage(library, draft, preparedUri, writeDraft);
+    return draft;
   } finally {
     // The cached original may contain GPS coordinates.
     await library.imageStore.deleteTemporaryFile(photoUri);
@@ -69,33 +72,21 @@ export async function createTypedDraft(
   return draft;
 }
 
-export async function createPhotoDraft(
+export function createPhotoDraft(
   library: Library,
   { kind, photoUri, bookId }: { kind: "camera" | "photo"; photoUri: string; bookId?: string },
 ): Promise<Draft> {
-  const draft = addPendingPage(await buildEmptyDraft(library, kind, bookId));
-  await storeLastPagePhoto(library, draft, photoUri, insertDraft);
-  return draft;
+  return storePhoto(library, photoUri, insertDraft, async () =>
+    addPendingPage(await buildEmptyDraft(library, kind, bookId)),
+  );
 }
 
-export async function appendDraftPage(
-  library: Library,
-  draft: Draft,
-  photoUri: string,
-): Promise<Draft> {
-  const nextDraft = addPendingPage(draft);
-  await storeLastPagePhoto(library, nextDraft, photoUri, updateDraft);
-  return nextDraft;
+export function appendDraftPage(library: Library, draft: Draft, photoUri: string): Promise<Draft> {
+  return storePhoto(library, photoUri, updateDraft, () => addPendingPage(draft));
 }
 
-export async function retakeLastPage(
-  library: Library,
-  draft: Draft,
-  photoUri: string,
-): Promise<Draft> {
-  const nextDraft = resetLastPage(draft);
-  await storeLastPagePhoto(library, nextDraft, photoUri, updateDraft);
-  return nextDraft;
+export function retakeLastPage(library: Library, draft: Draft, photoUri: string): Promise<Draft> {
+  return storePhoto(library, photoUri, updateDraft, () => resetLastPage(draft));
 }
 
 export async function rotateLastPage(library: Library, draft: Draft): Promise<Draft> {
