@@ -3,7 +3,10 @@ import type { OcrPage } from "@/domain/ocr/types";
 const LINE_HEIGHT = 40;
 const CHARACTER_WIDTH = 20;
 
-/** Lays out `printedText` as one column of line boxes. A line of digits becomes the footer. */
+/**
+ * Lays out `printedText` as one column of line boxes. A line of digits becomes the footer, which
+ * counts as the page number on a page of at least four lines.
+ */
 export function createOcrPage(printedText: string): OcrPage {
   const lines = printedText
     .split("\n")
