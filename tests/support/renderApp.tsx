@@ -5,6 +5,7 @@ import { App } from "@/App";
 import { createTestLibrary, type TestLibrary } from "./createTestLibrary";
 import { createTestServices, type TestServices } from "./createTestServices";
 import { resetStores } from "./resetStores";
+import { changeAppState } from "./userFlows";
 
 /** Starts the app as a new process would, and waits for the tab bar. */
 export async function startApp(services: TestServices) {
@@ -13,7 +14,9 @@ export async function startApp(services: TestServices) {
   await screen.findByLabelText(/^(Tags|タグ)$/, { includeHiddenElements: true });
 }
 
+/** A phone moves an app to the background before it kills it. */
 export async function restartApp(services: TestServices) {
+  await changeAppState("background");
   screen.unmount();
   await startApp(services);
 }

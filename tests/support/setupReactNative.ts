@@ -1,7 +1,6 @@
 import "react-native-gesture-handler/jestSetup";
 
-import { notifyManager } from "@tanstack/react-query";
-import { act, configure } from "@testing-library/react-native";
+import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 // Only libraries with native views are mocked here. Capabilities reach <App> as fake services.
@@ -22,4 +21,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
-notifyManager.setNotifyFunction((notify) => act(() => notify()));
+
+// Queries and animations run on real timers, so React renders between a test's steps, as it does
+// on a phone. Tests wait for what the user would see, in place of wrapping each update in `act`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

@@ -2,10 +2,17 @@ import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-
 
 type Name = string | RegExp;
 
+/** Does not wait for the handler's own promise, which may be waiting for a dialog. */
+export async function pressElement(element: Parameters<typeof fireEvent.press>[0]) {
+  await act(async () => {
+    fireEvent.press(element);
+  });
+}
+
 /** Waits until the control exists and is enabled, then presses it. */
 export async function pressControl(role: string, name: Name) {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  await pressElement(control);
 }
 
 export function pressButton(name: Name) {
@@ -14,7 +21,7 @@ export function pressButton(name: Name) {
 
 export async function pressDialogButton(name: Name) {
   const button = await within(await screen.findByTestId("dialog")).findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
+  await pressElement(button);
   await waitFor(() => expect(screen.queryByTestId("dialog")).not.toBeOnTheScreen());
 }
 
@@ -25,7 +32,7 @@ export async function pressMenuItem(menuName: Name, itemName: Name) {
 
 export async function openTab(name: string) {
   const tab = await screen.findByLabelText(name);
-  await act(async () => fireEvent.press(tab));
+  await pressElement(tab);
 }
 
 export async function typeText(label: Name, text: string) {

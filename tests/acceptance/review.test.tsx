@@ -1,0 +1,60 @@
+import { screen } from "@testing-library/react-native";
+
+import { renderApp } from "@/tests/support/renderApp";
+import { seedPhrase } from "@/tests/support/seedLibrary";
+import { pressButton } from "@/tests/support/userActions";
+
+async function openReview() {
+  await renderApp(async (library) => {
+    await seedPhrase(library, {
+      text: "Salt keeps.",
+      source: { text: "So they said. Salt keeps." },
+    });
+    await seedPhrase(library, { text: "Herons wait.", lastReviewedAt: 1 });
+  });
+  await pressButton("Today’s phrases");
+  await screen.findByText("1 of 2");
+}
+
+test("review shows one phrase at a time", async () => {
+  await openReview();
+
+  expect(screen.getByText("Salt keeps.")).toBeOnTheScreen();
+  expect(screen.queryByText("Herons wait.")).not.toBeOnTheScreen();
+});
+
+test("Open page shows the phrase in its page", async () => {
+  await openReview();
+
+  await pressButton("Open page");
+
+  expect(await screen.findByText("So they said. Salt keeps.")).toBeOnTheScreen();
+});
+
+test("reopening the review continues where the user stopped", async () => {
+  await openReview();
+  await pressButton("Next");
+  await screen.findByText("2 of 2");
+
+  await pressButton("Close");
+  await pressButton("Today’s phrases");
+
+  expect(await screen.findByText("2 of 2")).toBeOnTheScreen();
+});
+
+test("the last phrase leads to the finished state", async () => {
+  await openReview();
+
+  await pressButton("Next");
+  await pressButton("Finish");
+
+  expect(await screen.findByText("That’s all for today")).toBeOnTheScreen();
+});
+
+test("an empty library has nothing to review", async () => {
+  await renderApp();
+
+  await pressButton("Today’s phrases");
+
+  expect(await screen.findByText("Nothing to revisit yet")).toBeOnTheScreen();
+});
