@@ -42,7 +42,11 @@ export async function reanchorPhrases(
   sourceId: string,
   sourceText: string,
 ): Promise<void> {
-  const rows = await handle.select().from(phrases).where(eq(phrases.sourceId, sourceId));
+  const { id, start, end, rangeValid, anchorText, text } = phrases;
+  const rows = await handle
+    .select({ id, start, end, rangeValid, anchorText, text })
+    .from(phrases)
+    .where(eq(phrases.sourceId, sourceId));
   const anchors = rows.map((phrase) => ({ id: phrase.id, ...reanchorPhrase(sourceText, phrase) }));
   await handle
     .update(phrases)

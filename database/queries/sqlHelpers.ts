@@ -1,19 +1,31 @@
-import { sql, type SQL } from "drizzle-orm";
-import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from "drizzle-orm/sqlite-core";
+import { getTableColumns, sql, type SQL } from "drizzle-orm";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import type { QueryHandle } from "@/database/types";
 import { splitIntoBatches } from "@/domain/splitIntoBatches";
 
-/** Keeps a statement well under SQLite's limit of 32,766 parameters. */
+/** Bounds the length of a statement's JSON parameter. */
 const INSERT_BATCH_SIZE = 500;
 
+function toStoredValue(column: SQLiteColumn, value: unknown = column.default): unknown {
+  if (value === undefined || value === null) return null;
+  // SQLite would decode a lone surrogate's JSON escape to invalid UTF-8.
+  return column.mapToDriverValue(typeof value === "string" ? value.toWellFormed() : value);
+}
+
+/** Binds a batch as one JSON array, because Drizzle's `values` takes longer than the write. */
 export async function insertRows<Table extends SQLiteTable>(
   handle: QueryHandle,
   table: Table,
-  rows: readonly SQLiteInsertValue<Table>[],
+  rows: readonly Table["$inferInsert"][],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(rows, INSERT_BATCH_SIZE)) {
-    await handle.insert(table).values(batch);
+  const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
+  const valueList = sql.raw(columns.map((_column, index) => `value ->> ${index}`).join());
+  for (const batch of splitIntoBatches<Record<string, unknown>>(rows, INSERT_BATCH_SIZE)) {
+    const rowsJson = JSON.stringify(
+      batch.map((row) => columns.map(([key, column]) => toStoredValue(column, row[key]))),
+    );
+    await handle.insert(table).select(sql`select ${valueList} from json_each(${rowsJson})`);
   }
 }
 
