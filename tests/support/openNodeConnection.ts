@@ -15,18 +15,28 @@ export function openNodeConnection(filePath = ":memory:"): SqlConnection {
   // libsql turns foreign keys on by default, and expo-sqlite does not.
   database.exec("PRAGMA foreign_keys = OFF");
 
+  // libsql cannot finalize a statement, so each holds its bound image until it is garbage collected.
+  let lastInsert: { statement: string; prepared: SqliteDatabase.Statement } | undefined;
+  function prepareStatement(statement: string): SqliteDatabase.Statement {
+    if (lastInsert?.statement === statement) return lastInsert.prepared;
+    const prepared = database.prepare(statement);
+    if (statement.startsWith("insert")) lastInsert = { statement, prepared };
+    return prepared;
+  }
+
   return {
     async executeScript(script) {
       database.exec(script);
     },
     async executeStatement(statement, parameters = []) {
-      const prepared = database.prepare(statement);
+      const prepared = prepareStatement(statement);
       const boundValues = parameters.map(toBoundValue);
       if (prepared.columns().length > 0) return prepared.raw().all(boundValues) as SqlValue[][];
       prepared.run(boundValues);
       return [];
     },
     async close() {
+      lastInsert = undefined;
       database.close();
     },
   };
