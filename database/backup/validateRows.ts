@@ -32,7 +32,7 @@ const draftPageSchema = z.object({
 
 const contentSchema = z.object({
   fileNames: z.array(fileNameSchema),
-  drafts: z.array(z.object({ pages: z.array(draftPageSchema) })).max(1),
+  drafts: z.array(z.object({ pages: z.array(draftPageSchema) })),
   settings: z
     .array(z.object({ lastBackupAt: z.number(), reviewPhraseIds: z.array(z.string()) }))
     .length(1),

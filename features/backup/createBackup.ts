@@ -12,7 +12,7 @@ import { updateSettings } from "@/database/queries/settings";
 import { saveSettings } from "@/features/library/saveSettings";
 import type { Library } from "@/features/library/types";
 import type { ReportProgress } from "@/features/task/taskControl";
-import type { BackupStore, ImageStore, OutputDirectory } from "@/services/types";
+import type { BackupStore, ImageStore, OutputDirectory, SqlConnection } from "@/services/types";
 
 import { createWorkTracker } from "./createWorkTracker";
 import { OutputDirectoryError } from "./failureCauses";
@@ -50,6 +50,24 @@ async function copyLibrary(
   }
 }
 
+async function writeBackup(
+  library: Library,
+  connection: SqlConnection,
+  lastBackupAt: number,
+  reportProgress: ReportProgress,
+): Promise<ContentCounts> {
+  await createBackupSchema(connection);
+  return createDatabase(connection).runTransaction(async (backup) => {
+    // The library's lock is held throughout, so that rows and images are of one moment.
+    await library.database.runQuery((local) =>
+      copyLibrary({ local, backup }, library.imageStore, reportProgress),
+    );
+    // This is also how a backup records its own date.
+    await updateSettings(backup, { lastBackupAt });
+    return countBackupContents(backup);
+  });
+}
+
 /** Resolves only when the file has passed a restore's checks and is in `directory`. */
 export async function createBackup(
   library: Library,
@@ -58,27 +76,20 @@ export async function createBackup(
 ): Promise<BackupResult> {
   const lastBackupAt = Date.now();
   const file = await backupStore.createFile();
+  let result: BackupResult;
   try {
-    await createBackupSchema(file.connection);
-    const counts = await createDatabase(file.connection).runTransaction(async (backup) => {
-      // The library's lock is held throughout, so that rows and images are of one moment.
-      await library.database.runQuery((local) =>
-        copyLibrary({ local, backup }, library.imageStore, reportProgress),
-      );
-      // This is also how a backup records its own date.
-      await updateSettings(backup, { lastBackupAt });
-      return countBackupContents(backup);
-    });
+    const counts = await writeBackup(library, file.connection, lastBackupAt, reportProgress);
     await validateBackup(file.connection);
     await reportProgress(VERIFIED_PROGRESS);
-
     const fileName = await file
       .saveCopy(directory, `Keepline ${format(lastBackupAt, "yyyy-MM-dd")}.keepline`)
       .catch((cause: unknown) => Promise.reject(new OutputDirectoryError(cause)));
-    // The backup exists now. If its date cannot be stored, the user is only reminded too early.
-    await saveSettings(library, { lastBackupAt }).catch(() => undefined);
-    return { fileName, counts };
+    result = { fileName, counts };
   } finally {
     await file.dispose();
   }
+
+  // The backup exists now. If its date cannot be stored, the user is only reminded too early.
+  await saveSettings(library, { lastBackupAt }).catch(() => undefined);
+  return result;
 }

@@ -16,14 +16,11 @@ function StorageRow(): ReactElement {
   const { t } = useTranslation();
   const { imageStore } = useLibrary();
   const { data: usage, isError } = useLibraryQuery(["storageUsage"], async (handle) => ({
-    textByteCount: await getDatabaseByteCount(handle),
+    databaseByteCount: await getDatabaseByteCount(handle),
     imageByteCount: await imageStore.getTotalByteCount(),
   }));
   const subtitle = usage
-    ? t("settings.device.storageDetail", {
-        imageSize: formatByteCount(usage.imageByteCount),
-        textSize: formatByteCount(usage.textByteCount),
-      })
+    ? t("settings.device.storageDetail", { imageSize: formatByteCount(usage.imageByteCount) })
     : t(isError ? "common.loadError.title" : "common.loading");
 
   return (
@@ -31,7 +28,7 @@ function StorageRow(): ReactElement {
       leading={<Icon name="pie-chart-outline" color="primary" />}
       title={t("settings.device.storage")}
       subtitle={subtitle}
-      value={usage && formatByteCount(usage.imageByteCount + usage.textByteCount)}
+      value={usage && formatByteCount(usage.imageByteCount + usage.databaseByteCount)}
     />
   );
 }

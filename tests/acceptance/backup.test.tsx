@@ -1,6 +1,6 @@
 import { readdirSync } from "node:fs";
 
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createOutputDirectory } from "@/tests/support/nodeFiles";
 import { renderApp } from "@/tests/support/renderApp";
@@ -26,8 +26,7 @@ async function startPausedBackup() {
   let resolveRead: (bytes: Uint8Array) => void;
   const pendingRead = new Promise<Uint8Array>((resolve) => (resolveRead = resolve));
   const readBytes = jest.spyOn(imageStore, "readBytes").mockReturnValue(pendingRead);
-  // pressButton would wait for the backup to end.
-  fireEvent.press(await screen.findByRole("button", { name: "Choose a folder" }));
+  await pressButton("Choose a folder");
   await waitFor(() => expect(readBytes).toHaveBeenCalled());
   return { outputDirectory, resumeBackup: () => act(async () => resolveRead(Uint8Array.of(1))) };
 }

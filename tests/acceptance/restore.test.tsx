@@ -1,6 +1,6 @@
 import { readdirSync, truncateSync, writeFileSync } from "node:fs";
 
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { editBackupFile, writeBackupFile } from "@/tests/support/backupFiles";
 import { createTestLibrary, type TestLibrary } from "@/tests/support/createTestLibrary";
@@ -80,8 +80,7 @@ test("Cancel returns to the preview and leaves the library as it was", async () 
   const pendingWrite = new Promise<void>((resolve) => (resolveWrite = resolve));
   const writeBytes = jest.spyOn(library.imageStore, "writeBytes").mockReturnValue(pendingWrite);
   await pressButton("Choose a backup");
-  // pressButton would wait for the restore to end.
-  fireEvent.press(await screen.findByRole("button", { name: "Restore library" }));
+  await pressButton("Restore library");
   await waitFor(() => expect(writeBytes).toHaveBeenCalled());
 
   await pressButton("Cancel");
