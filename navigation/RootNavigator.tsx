@@ -41,7 +41,8 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={theme}>
       <OverlayProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {/* Back is an edge swipe only, so that it cannot take a drag that selects text or pans. */}
+        <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="PhraseDetail" component={PhraseDetailScreen} />
           <Stack.Screen name="SelectPhrases" component={SelectPhrasesScreen} />

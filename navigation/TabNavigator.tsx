@@ -29,6 +29,7 @@ export function TabNavigator(): ReactElement {
       title: t(`common.screenNames.${name}`),
       tabBarAccessibilityLabel: t(`common.screenNames.${name}`),
       headerShown: false,
+      tabBarAllowFontScaling: false,
       tabBarInactiveTintColor: colors.textTertiary,
       tabBarLabelStyle: { ...typography.chip, fontWeight: "400" },
       tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, useWindowDimensions } from "react-native";
 import { Dialog } from "react-native-paper";
 
 import { AppText } from "@/components/primitives/AppText";
@@ -8,17 +8,25 @@ import { Button } from "@/components/primitives/Button";
 import { useDialogStore } from "@/stores/dialogStore";
 import { createStylesHook, radius, spacing } from "@/theme";
 
+const MAX_WIDTH = 340;
+
 export function DialogHost(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { request, isVisible, closeDialog } = useDialogStore();
+  const window = useWindowDimensions();
+  // On iOS Paper applies a percentage to an inner layer, relative to the dialog's own size.
+  const dimensions = {
+    width: Math.min(window.width - 2 * spacing.lg, MAX_WIDTH),
+    maxHeight: window.height * 0.8,
+  };
 
   return (
     <Dialog
       testID="dialog"
       visible={isVisible}
       onDismiss={() => closeDialog(null)}
-      style={styles.dialog}
+      style={[styles.dialog, dimensions]}
     >
       <ScrollView
         role="alertdialog"
@@ -47,9 +55,6 @@ export function DialogHost(): ReactElement {
 const useStyles = createStylesHook((colors) => ({
   dialog: {
     alignSelf: "center",
-    width: "86%",
-    maxWidth: 360,
-    maxHeight: "90%",
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },

@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
 
+import { OverlayHost, OverlayLayer } from "@/components/shared/Overlay";
 import { useDialogStore } from "@/stores/dialogStore";
 
 import { DialogHost } from "./DialogHost";
@@ -12,16 +11,11 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
   const isDialogVisible = useDialogStore((state) => state.isVisible);
   return (
     <>
-      {/* TalkBack ignores accessibilityViewIsModal, so the content behind is hidden from it. */}
-      <View aria-hidden={isDialogVisible} collapsable={false} style={styles.content}>
-        <Portal.Host>{children}</Portal.Host>
-      </View>
+      <OverlayLayer isCovered={isDialogVisible}>
+        <OverlayHost>{children}</OverlayHost>
+      </OverlayLayer>
       <DialogHost />
       <ToastHost />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-});

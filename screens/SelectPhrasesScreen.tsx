@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/primitives/Button";
+import { HeaderExitButton } from "@/components/shared/HeaderExitButton";
 import { StatusView } from "@/components/shared/StatusView";
 import { PhraseSelector } from "@/features/selection/PhraseSelector";
 import { BackHeader } from "@/features/shell/BackHeader";
@@ -21,8 +22,8 @@ export function SelectPhrasesScreen({
   const title = t("sources.select.title");
   const notice = <CopyrightBanner notice={copyrightNotice} />;
   const doneButton = (
-    <Button
-      variant="text"
+    <HeaderExitButton
+      kind="done"
       label={t("common.done")}
       onPress={() => navigation.popTo("Tabs", { screen: "Phrases" })}
     />

@@ -56,7 +56,7 @@ export interface ImageProcessor {
   rotateImage(imageUri: string): Promise<string>;
 }
 
-export type PhotoPickResult =
+type PhotoPickResult =
   { status: "picked"; uri: string } | { status: "cancelled" } | { status: "denied" };
 
 export interface PhotoPicker {

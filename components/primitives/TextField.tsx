@@ -11,6 +11,7 @@ import { TextInput } from "react-native-paper";
 import { createStylesHook, radius, spacing, typography } from "@/theme";
 
 import { AppText } from "./AppText";
+import { LiveText } from "./LiveText";
 
 export const FIELD_HEIGHT = 50;
 
@@ -42,9 +43,9 @@ function renderUncontrolledInput(inputProps: TextInputProps): ReactElement {
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   if (message === undefined) return null;
   return (
-    <AppText role="alert" variant="metadata" color="error">
+    <LiveText variant="metadata" color="error">
       {message}
-    </AppText>
+    </LiveText>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/primitives/AppText";
+import { LiveText } from "@/components/primitives/LiveText";
 import { createStylesHook, radius, spacing, useColors } from "@/theme";
 
 /** Covers its parent and blocks touches during a short operation. */
@@ -10,9 +10,9 @@ export function BusyOverlay({ label }: { label: string }): ReactElement {
   const colors = useColors();
   return (
     <View accessibilityViewIsModal style={styles.overlay}>
-      <View accessible role="alert" style={styles.panel}>
+      <View style={styles.panel}>
         <ActivityIndicator size="large" color={colors.primary} />
-        <AppText variant="label">{label}</AppText>
+        <LiveText variant="label">{label}</LiveText>
       </View>
     </View>
   );

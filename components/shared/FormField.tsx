@@ -3,6 +3,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from "r
 import { useTranslation } from "react-i18next";
 
 import { TextField, type TextFieldProps } from "@/components/primitives/TextField";
+import { useTextAttributesKey } from "@/components/primitives/useTextAttributesKey";
 import { sanitizeText } from "@/domain/text/sanitizeText";
 
 interface FormFieldProps<Values extends FieldValues> extends Omit<
@@ -29,6 +30,7 @@ export function FormField<Values extends FieldValues>({
   ...fieldProps
 }: FormFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
+  const textAttributesKey = useTextAttributesKey();
 
   function validateText(text: string): string | undefined {
     const length = sanitizeText(text).trim().length;
@@ -44,6 +46,7 @@ export function FormField<Values extends FieldValues>({
 
   return (
     <TextField
+      key={textAttributesKey}
       ref={ref}
       initialText={value}
       onChangeText={onChange}

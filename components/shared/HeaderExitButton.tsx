@@ -9,25 +9,26 @@ import { radius, size, spacing } from "@/theme";
 interface HeaderExitButtonProps {
   label: string;
   accessibilityLabel?: string;
-  hasChevron?: boolean;
+  kind: "back" | "cancel" | "done";
   onPress: () => void;
 }
 
 export function HeaderExitButton({
   label,
   accessibilityLabel = label,
-  hasChevron = false,
+  kind,
   onPress,
 }: HeaderExitButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={accessibilityLabel}
       onPress={onPress}
-      style={[styles.button, !hasChevron && styles.textOnly]}
+      style={[styles.button, styles[kind]]}
     >
-      {hasChevron && <Icon name="chevron-back" />}
+      {kind === "back" && <Icon name="chevron-back" />}
       <AppText
-        color="textSecondary"
+        variant={kind === "done" ? "button" : "body"}
+        color={kind === "done" ? "primary" : "textSecondary"}
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
         style={styles.label}
@@ -45,9 +46,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xs,
     minHeight: size.touchTarget,
-    paddingHorizontal: spacing.xs,
     borderRadius: radius.menu,
   },
-  textOnly: { paddingLeft: spacing.md },
+  back: { paddingHorizontal: spacing.xs },
+  cancel: { paddingLeft: spacing.md },
+  done: { paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
 });

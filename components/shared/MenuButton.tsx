@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { IconButton } from "@/components/primitives/IconButton";
 
@@ -18,6 +18,7 @@ export function MenuButton({ label, items, isInRow = false }: MenuButtonProps): 
   const [anchor, setAnchor] = useState<MenuAnchor | null>(null);
 
   function handleOpen(): void {
+    Keyboard.dismiss();
     setAnchor(null);
     setIsOpen(true);
     buttonRef.current?.measure((_x, _y, width, height, pageX, pageY) =>

@@ -7,13 +7,15 @@ import {
   type ScaledSize,
   type ViewStyle,
 } from "react-native";
-import { Modal, Portal } from "react-native-paper";
+import { Modal } from "react-native-paper";
 
 import { AppText } from "@/components/primitives/AppText";
 import { Icon, type IconName } from "@/components/primitives/Icon";
 import { Touchable } from "@/components/primitives/Touchable";
 import { createStylesHook, radius, shadow, spacing, tintColor } from "@/theme";
 import { useTransitionProgress } from "@/theme/motion";
+
+import { Overlay } from "./Overlay";
 
 const CLEAR_BACKDROP_THEME = { colors: { backdrop: "transparent" } };
 
@@ -58,7 +60,7 @@ export function PopupMenu({ anchor, items, onDismiss }: PopupMenuProps): ReactEl
   }
 
   return (
-    <Portal>
+    <Overlay>
       <Modal
         visible
         onDismiss={onDismiss}
@@ -87,7 +89,7 @@ export function PopupMenu({ anchor, items, onDismiss }: PopupMenuProps): ReactEl
           })}
         </Animated.View>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 

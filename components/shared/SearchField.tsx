@@ -4,6 +4,7 @@ import { TextInput, View } from "react-native";
 
 import { Icon } from "@/components/primitives/Icon";
 import { IconButton } from "@/components/primitives/IconButton";
+import { useTextAttributesKey } from "@/components/primitives/useTextAttributesKey";
 import { createStylesHook, radius, size, spacing, typography, useColors } from "@/theme";
 
 interface SearchFieldProps {
@@ -15,7 +16,11 @@ interface SearchFieldProps {
   trailing?: ReactNode;
 }
 
-export function SearchField({
+export function SearchField(props: SearchFieldProps): ReactElement {
+  return <SearchInput key={useTextAttributesKey()} {...props} />;
+}
+
+function SearchInput({
   label,
   query,
   onChangeQuery,

@@ -1,13 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, useWindowDimensions } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
-import { Modal, Portal } from "react-native-paper";
+import { Modal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { contentColumn, createStylesHook, radius, spacing } from "@/theme";
 import { useTransitionProgress } from "@/theme/motion";
 
+import { KeyboardSpacer } from "./KeyboardSpacer";
+import { Overlay } from "./Overlay";
 import { SheetHandle } from "./SheetHandle";
 
 const SLIDE_DISTANCE = 160;
@@ -25,7 +26,6 @@ export function Sheet({ isVisible, onDismiss, children }: SheetProps): ReactElem
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const progress = useTransitionProgress(isVisible);
 
   // The caller's data is often null once the sheet closes, so the last content slides out instead.
@@ -34,7 +34,7 @@ export function Sheet({ isVisible, onDismiss, children }: SheetProps): ReactElem
 
   const layout = {
     maxHeight: window.height - insets.top - spacing.xl,
-    paddingBottom: Math.max(keyboardHeight, insets.bottom) + spacing.md,
+    paddingBottom: insets.bottom + spacing.md,
     transform: [
       {
         translateY: progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] }),
@@ -43,7 +43,7 @@ export function Sheet({ isVisible, onDismiss, children }: SheetProps): ReactElem
   };
 
   return (
-    <Portal>
+    <Overlay isOpen={isVisible}>
       <Modal
         visible={isVisible}
         onDismiss={onDismiss}
@@ -53,9 +53,10 @@ export function Sheet({ isVisible, onDismiss, children }: SheetProps): ReactElem
         <Animated.View role="dialog" style={[styles.sheet, layout]}>
           <SheetHandle onSwipeDown={onDismiss} />
           {visibleContent}
+          <KeyboardSpacer />
         </Animated.View>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 

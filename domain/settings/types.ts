@@ -8,4 +8,3 @@ export const LANGUAGE_PREFERENCES = ["system", ...LANGUAGES] as const;
 export type LanguagePreference = (typeof LANGUAGE_PREFERENCES)[number];
 
 export const SELECTION_MODES = ["range", "sentence"] as const;
-export type SelectionMode = (typeof SELECTION_MODES)[number];

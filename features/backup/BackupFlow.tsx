@@ -5,6 +5,7 @@ import { AppText } from "@/components/primitives/AppText";
 import { Button } from "@/components/primitives/Button";
 import { BottomBar } from "@/components/shared/BottomBar";
 import { ProgressView } from "@/components/shared/ProgressView";
+import { RetryView } from "@/components/shared/RetryView";
 import { StatusView } from "@/components/shared/StatusView";
 
 import { BackupResultView } from "./BackupResultView";
@@ -45,13 +46,11 @@ export function BackupFlow(): ReactElement {
       );
     case "failure":
       return (
-        <StatusView
-          graphic="alert-circle-outline"
+        <RetryView
           title={t(`backup.create.failure.${state.cause}.title`)}
           message={t(`backup.create.failure.${state.cause}.message`)}
-        >
-          <Button label={t("common.retry")} onPress={startBackup} />
-        </StatusView>
+          onRetry={startBackup}
+        />
       );
     case "result":
       return <BackupResultView {...state.result} />;

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Icon } from "@/components/primitives/Icon";
 import { ListRow } from "@/components/shared/ListRow";
+import { RowGroup } from "@/components/shared/RowGroup";
 import type { ContentCounts } from "@/database/backup/countContents";
-import { RowGroup } from "@/features/settings/RowGroup";
 import { useLanguage } from "@/i18n/useLanguage";
 
 const ROWS = [

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/primitives/Icon";
 import { ListRow } from "@/components/shared/ListRow";
 import { NoticeBanner } from "@/components/shared/NoticeBanner";
+import { RowGroup } from "@/components/shared/RowGroup";
 import type { RowCounts } from "@/database/backup/countContents";
-import { RowGroup } from "@/features/settings/RowGroup";
 import { joinMetadata } from "@/i18n/formatters";
 
 import type { RestorePreview } from "./prepareRestore";

@@ -1,23 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/primitives/Button";
-import { BottomBar } from "@/components/shared/BottomBar";
 import { StatusView } from "@/components/shared/StatusView";
 import type { ContentCounts } from "@/database/backup/countContents";
-import { useRootNavigation } from "@/features/shell/useRootNavigation";
-import { clearPhraseFilter } from "@/stores/phraseFilterStore";
+import { ShowPhrasesBar } from "@/features/phrase/ShowPhrasesBar";
 
 import { ContentCountList } from "./ContentCountList";
 
 export function RestoreResultView({ counts }: { counts: ContentCounts }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
-
-  function handleShowPhrases(): void {
-    clearPhraseFilter();
-    navigation.popTo("Tabs", { screen: "Phrases" });
-  }
 
   return (
     <>
@@ -28,9 +19,7 @@ export function RestoreResultView({ counts }: { counts: ContentCounts }): ReactE
       >
         <ContentCountList counts={counts} />
       </StatusView>
-      <BottomBar>
-        <Button label={t("backup.restore.showPhrases")} onPress={handleShowPhrases} />
-      </BottomBar>
+      <ShowPhrasesBar />
     </>
   );
 }

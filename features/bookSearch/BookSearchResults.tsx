@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
-import { Button } from "@/components/primitives/Button";
 import { AnimatedRow } from "@/components/shared/AnimatedRow";
+import { RetryView } from "@/components/shared/RetryView";
 import { Skeleton } from "@/components/shared/Skeleton";
 import { StatusView } from "@/components/shared/StatusView";
 import type { BookHit } from "@/domain/book/types";
@@ -48,13 +48,11 @@ export function BookSearchResults({ search, onChoose }: BookSearchResultsProps):
       );
     case "unavailable":
       return (
-        <StatusView
-          graphic="alert-circle-outline"
+        <RetryView
           title={t("books.search.unavailableTitle")}
           message={t("books.search.unavailable")}
-        >
-          <Button label={t("common.retry")} onPress={search.retry} />
-        </StatusView>
+          onRetry={search.retry}
+        />
       );
     case "results":
       return (

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/primitives/Button";
 import { IconButton } from "@/components/primitives/IconButton";
 import { BottomBar } from "@/components/shared/BottomBar";
+import { KeyboardSpacer } from "@/components/shared/KeyboardSpacer";
 import { SearchField } from "@/components/shared/SearchField";
 import type { BookHit } from "@/domain/book/types";
 import { getFieldsOfHit } from "@/features/book/bookFields";
@@ -28,8 +27,6 @@ export function BookSearchView({
 }: RootStackParamList["BookSearch"]): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const openChosenBook = useOpenChosenBook(returnRoute);
   const [query, setQuery] = useState(scannedIsbn ?? "");
   const search = useBookSearch(query);
@@ -69,15 +66,14 @@ export function BookSearchView({
         />
       </View>
       <BookSearchResults search={search} onChoose={choose.run} />
-      <View style={{ marginBottom: Math.max(keyboardHeight - insets.bottom, 0) }}>
-        <BottomBar>
-          <Button
-            variant={search.status === "offline" ? "primary" : "secondary"}
-            label={t("books.search.enterManually")}
-            onPress={() => navigation.navigate("BookForm", { returnRoute })}
-          />
-        </BottomBar>
-      </View>
+      <BottomBar>
+        <Button
+          variant={search.status === "offline" ? "primary" : "secondary"}
+          label={t("books.search.enterManually")}
+          onPress={() => navigation.navigate("BookForm", { returnRoute })}
+        />
+      </BottomBar>
+      <KeyboardSpacer />
     </>
   );
 }

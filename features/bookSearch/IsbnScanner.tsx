@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/primitives/AppText";
+import { LiveText } from "@/components/primitives/LiveText";
 import { BottomInset } from "@/components/shared/BottomInset";
 import { parseIsbn } from "@/domain/book/parseIsbn";
 import { useServices } from "@/provider/ServicesContext";
@@ -32,9 +32,9 @@ export function IsbnScanner({ onScan, onError }: IsbnScannerProps): ReactElement
   return (
     <>
       <CameraPreview onBarcode={handleBarcode} onError={onError} style={styles.preview} />
-      <AppText aria-live="polite" isCentered style={styles.hint}>
+      <LiveText isCentered style={styles.hint}>
         {hasReadOtherBarcode ? t("books.scanner.notIsbn") : t("books.scanner.hint")}
-      </AppText>
+      </LiveText>
       <BottomInset />
     </>
   );

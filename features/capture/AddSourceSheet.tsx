@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Portal } from "react-native-paper";
 
 import { BusyOverlay } from "@/components/shared/BusyOverlay";
 import { IconTile } from "@/components/shared/IconTile";
 import { ListRow } from "@/components/shared/ListRow";
+import { Overlay } from "@/components/shared/Overlay";
 import { Sheet } from "@/components/shared/Sheet";
 import { SheetBody } from "@/components/shared/SheetBody";
 import { DRAFT_KINDS, type DraftKind } from "@/domain/source/types";
@@ -81,9 +81,9 @@ export function AddSourceSheet({ isVisible, bookId, onClose }: AddSourceSheetPro
         </SheetBody>
       </Sheet>
       {storePhoto.isRunning && (
-        <Portal>
+        <Overlay>
           <BusyOverlay label={t("capture.processing")} />
-        </Portal>
+        </Overlay>
       )}
     </>
   );

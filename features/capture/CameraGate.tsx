@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/primitives/Button";
-import { StatusView } from "@/components/shared/StatusView";
+import { RetryView } from "@/components/shared/RetryView";
 
 import { PermissionDeniedView } from "./PermissionDeniedView";
 import type { CameraStatus } from "./useCameraStatus";
@@ -24,13 +23,11 @@ export function CameraGate({ camera, children }: CameraGateProps): ReactNode {
       return <PermissionDeniedView permission="camera" />;
     case "failed":
       return (
-        <StatusView
-          graphic="camera-outline"
+        <RetryView
           title={t("capture.camera.errorTitle")}
           message={t("capture.camera.errorMessage")}
-        >
-          <Button label={t("common.retry")} onPress={camera.retry} />
-        </StatusView>
+          onRetry={camera.retry}
+        />
       );
   }
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/primitives/AppText";
+import { LiveText } from "@/components/primitives/LiveText";
 import { Pill } from "@/components/primitives/Pill";
 import { NoticeBanner } from "@/components/shared/NoticeBanner";
 import { PageImageStrip } from "@/features/source/PageImageStrip";
@@ -29,14 +29,9 @@ export function PageTools({
       <PageImageStrip imagePaths={draft.pages.map((page) => page.imagePath)}>
         <View style={styles.status}>
           {isRecognizing && <ActivityIndicator color={colors.primary} />}
-          <AppText
-            aria-live="polite"
-            variant="metadata"
-            color="textTertiary"
-            style={styles.statusText}
-          >
+          <LiveText variant="metadata" color="textTertiary" style={styles.statusText}>
             {isRecognizing ? t("capture.editor.recognizing") : t("capture.editor.hint")}
-          </AppText>
+          </LiveText>
         </View>
         <View style={styles.pills}>
           <Pill

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/primitives/Button";
 import { BottomBar } from "@/components/shared/BottomBar";
 import { ProgressView } from "@/components/shared/ProgressView";
+import { RetryView } from "@/components/shared/RetryView";
 import { StatusView } from "@/components/shared/StatusView";
 import type { ExportFormat } from "@/domain/export/types";
 import { QueryView } from "@/features/library/QueryView";
@@ -50,13 +51,11 @@ export function ExportFlow({ bookId }: ExportFlowProps): ReactElement {
       );
     case "failure":
       return (
-        <StatusView
-          graphic="alert-circle-outline"
+        <RetryView
           title={t("export.failure.title")}
           message={t(state.isStorageFull ? "common.storageFull" : "export.failure.message")}
-        >
-          <Button label={t("common.retry")} onPress={startExport} />
-        </StatusView>
+          onRetry={startExport}
+        />
       );
     case "result":
       return (

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/primitives/Button";
+import { RetryView } from "@/components/shared/RetryView";
 import { Screen } from "@/components/shared/Screen";
-import { StatusView } from "@/components/shared/StatusView";
 import { NewerFormatError } from "@/database/applyMigrations";
 
 import { isStorageFullError } from "./isStorageFullError";
@@ -21,9 +20,7 @@ export function OpenErrorView({ error, onRetry }: OpenErrorViewProps): ReactElem
     : t(`common.${cause}.message`);
   return (
     <Screen>
-      <StatusView graphic="library-outline" title={t(`common.${cause}.title`)} message={message}>
-        <Button label={t("common.retry")} onPress={onRetry} />
-      </StatusView>
+      <RetryView title={t(`common.${cause}.title`)} message={message} onRetry={onRetry} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { LoadErrorView } from "@/components/shared/LoadErrorView";
+import { RetryView } from "@/components/shared/RetryView";
 import { Skeleton } from "@/components/shared/Skeleton";
 import { StatusView } from "@/components/shared/StatusView";
 
@@ -23,5 +23,12 @@ export function QueryView<Data>({
   if (query.data === null)
     return <StatusView graphic="trash-outline" title={t("common.notFound")} />;
   if (query.data !== undefined) return children(query.data);
-  return query.isError ? <LoadErrorView onRetry={query.refetch} /> : skeleton;
+  if (!query.isError) return skeleton;
+  return (
+    <RetryView
+      title={t("common.loadError.title")}
+      message={t("common.loadError.message")}
+      onRetry={query.refetch}
+    />
+  );
 }

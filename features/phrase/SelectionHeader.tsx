@@ -2,8 +2,8 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/primitives/AppText";
 import { IconButton } from "@/components/primitives/IconButton";
+import { LiveText } from "@/components/primitives/LiveText";
 import { SheetTitle } from "@/components/shared/SheetBody";
 import { listMatchingPhraseIds } from "@/database/queries/searchPhrases";
 import { useLibrary } from "@/features/library/LibraryContext";
@@ -39,9 +39,9 @@ export function SelectionHeader({ selection }: { selection: PhraseSelection }): 
         label={t("phrases.selection.end")}
         onPress={() => setSelectedIds([])}
       />
-      <AppText role="heading" aria-live="polite" variant="screenTitle" style={styles.count}>
+      <LiveText role="heading" variant="screenTitle" style={styles.count}>
         {t("phrases.selection.count", { count })}
-      </AppText>
+      </LiveText>
       <IconButton
         icon="checkmark-done"
         label={t("phrases.selection.selectAll")}

@@ -1,8 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { AppText } from "@/components/primitives/AppText";
-import { HighlightedText } from "@/components/shared/HighlightedText";
+import { SourceText } from "@/components/shared/SourceText";
 import type { TextRange } from "@/domain/text/types";
 import { spacing, typography } from "@/theme";
 
@@ -46,21 +45,11 @@ export function SourceContext({ text, range }: SourceContextProps): ReactElement
         style={StyleSheet.absoluteFill}
         contentContainerStyle={{ paddingBottom: lineHeight + spacing.sm }}
       >
-        {/* Text layout reports no offsets, so an invisible copy of the preceding text measures it. */}
-        {range && (
-          <View
-            aria-hidden
-            style={styles.measurer}
-            onLayout={(event) => setPrecedingHeight(event.nativeEvent.layout.height)}
-          >
-            <AppText variant="reading">{text.slice(0, range.start)}</AppText>
-          </View>
-        )}
-        <HighlightedText
-          variant="reading"
+        <SourceText
           color="textSecondary"
           text={text}
           ranges={range ? [range] : []}
+          onPrecedingHeight={setPrecedingHeight}
         />
       </ScrollView>
     </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { AppText } from "@/components/primitives/AppText";
+import { LiveText } from "@/components/primitives/LiveText";
 import { createStylesHook, radius, readingColumn, spacing } from "@/theme";
 
 interface ReviewProgressProps {
@@ -18,9 +18,9 @@ export function ReviewProgress({ currentIndex, totalCount }: ReviewProgressProps
       {Array.from({ length: totalCount }, (_, index) => (
         <View key={index} style={[styles.segment, index <= currentIndex && styles.reached]} />
       ))}
-      <AppText aria-live="polite" variant="metadata" color="textTertiary" style={styles.position}>
+      <LiveText variant="metadata" color="textTertiary" style={styles.position}>
         {t("common.position", { position: currentIndex + 1, totalCount })}
-      </AppText>
+      </LiveText>
     </View>
   );
 }

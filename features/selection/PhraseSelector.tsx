@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
 import { AppText } from "@/components/primitives/AppText";
 import { QuoteBlock } from "@/components/shared/QuoteBlock";
@@ -35,15 +34,15 @@ export function PhraseSelector({
   const { haptics } = useServices();
   const { source, phrases, anchoredPhrases } = contents;
   const [selection, setSelection] = useState<TextRange | null>(null);
-  // A copy of the selection, which the native view clears when it loses focus.
   const [confirmedRange, setConfirmedRange] = useState<TextRange | null>(null);
   const [selectionViewKey, setSelectionViewKey] = useState(0);
   const reselect = useLibraryMutation(reselectPhrase, { onSuccess: navigation.goBack });
   const reselectedPhrase = phrases.find((phrase) => phrase.id === reselectedPhraseId);
 
   function handleConfirm(range: TextRange): void {
-    // Blurs the native view, whose handles and menu would float above the sheet.
-    Keyboard.dismiss();
+    // Only a remount clears the native selection, whose handles would float above the sheet.
+    setSelectionViewKey(selectionViewKey + 1);
+    setSelection(null);
     if (reselectedPhrase)
       void reselect.run({ phraseId: reselectedPhrase.id, sourceId: source.id, range });
     else setConfirmedRange(range);
@@ -52,16 +51,13 @@ export function PhraseSelector({
   function handleSaved(): void {
     haptics.playFeedback("success");
     setConfirmedRange(null);
-    setSelection(null);
-    // The native selection is uncontrolled, so only a remount clears it.
-    setSelectionViewKey(selectionViewKey + 1);
     // An earlier search would hide the new phrase after Done.
     clearPhraseFilter();
   }
 
   return (
     <>
-      <SourcePhraseList phrases={phrases}>
+      <SourcePhraseList phrases={phrases} hasTextSelection={selection !== null}>
         {notice}
         {reselectedPhrase && (
           <>

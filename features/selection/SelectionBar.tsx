@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/primitives/AppText";
 import { Button } from "@/components/primitives/Button";
+import { LiveText } from "@/components/primitives/LiveText";
 import { BottomBar } from "@/components/shared/BottomBar";
 import type { Source } from "@/database/types";
 import { MAX_LENGTH } from "@/domain/limits";
@@ -38,9 +39,9 @@ export function SelectionBar({
     return (
       <BottomBar>
         {!fitsPhrase(range) && (
-          <AppText role="alert" variant="label" color="error" isCentered>
+          <LiveText variant="label" color="error" isCentered>
             {t("sources.select.tooLong")}
-          </AppText>
+          </LiveText>
         )}
         <Button
           icon={isReselecting ? "checkmark" : "add"}

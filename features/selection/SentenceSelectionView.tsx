@@ -2,20 +2,27 @@ import {
   Fragment,
   memo,
   useCallback,
+  useEffect,
   useMemo,
   type Dispatch,
   type ReactElement,
+  type ReactNode,
   type SetStateAction,
 } from "react";
-import { Text } from "react-native";
+import { AccessibilityInfo, Text, View } from "react-native";
 
 import { AppText } from "@/components/primitives/AppText";
 import { HighlightSpans } from "@/components/shared/HighlightedText";
+import { splitIntoBlocks } from "@/domain/phrase/splitIntoBlocks";
 import { splitSentences } from "@/domain/phrase/splitSentences";
 import { toggleSentence } from "@/domain/phrase/toggleSentence";
 import { clipRanges } from "@/domain/text/clipRanges";
 import type { TextRange } from "@/domain/text/types";
 import { createStylesHook, tintColor } from "@/theme";
+
+function containsRange(outer: TextRange, inner: TextRange): boolean {
+  return inner.start >= outer.start && inner.end <= outer.end;
+}
 
 interface SentenceSpanProps {
   text: string;
@@ -41,7 +48,6 @@ const SentenceSpan = memo(function SentenceSpan({
     // "link" is the only role of a nested span that TalkBack exposes.
     <Text
       role="link"
-      aria-selected={isSelected}
       suppressHighlighting
       onPress={() => onPress(index)}
       style={isSelected && styles.selected}
@@ -65,31 +71,44 @@ export function SentenceSelectionView({
   onSelectionChange,
 }: SentenceSelectionViewProps): ReactElement {
   const sentences = useMemo(() => splitSentences(text), [text]);
+  const blocks = useMemo(() => splitIntoBlocks(text), [text]);
   const handlePress = useCallback(
     (index: number) => onSelectionChange((current) => toggleSentence(sentences, current, index)),
     [sentences, onSelectionChange],
   );
 
+  // Screen readers ignore the selected state of a nested span.
+  useEffect(() => {
+    if (selection)
+      AccessibilityInfo.announceForAccessibility(text.slice(selection.start, selection.end));
+  }, [text, selection]);
+
+  function renderSentence(block: TextRange, sentence: TextRange, index: number): ReactNode {
+    if (!containsRange(block, sentence)) return null;
+    const gapStart = Math.max(sentences[index - 1]?.end ?? 0, block.start);
+    return (
+      <Fragment key={sentence.start}>
+        {text.slice(gapStart, sentence.start)}
+        <SentenceSpan
+          text={text}
+          sentence={sentence}
+          index={index}
+          highlightRanges={highlightRanges}
+          isSelected={selection !== null && containsRange(selection, sentence)}
+          onPress={handlePress}
+        />
+      </Fragment>
+    );
+  }
+
   return (
-    <AppText variant="reading">
-      {sentences.map((sentence, index) => (
-        <Fragment key={sentence.start}>
-          {text.slice(sentences[index - 1]?.end ?? 0, sentence.start)}
-          <SentenceSpan
-            text={text}
-            sentence={sentence}
-            index={index}
-            highlightRanges={highlightRanges}
-            isSelected={
-              selection !== null &&
-              sentence.start >= selection.start &&
-              sentence.end <= selection.end
-            }
-            onPress={handlePress}
-          />
-        </Fragment>
+    <View>
+      {blocks.map((block) => (
+        <AppText key={block.start} variant="reading">
+          {sentences.map((sentence, index) => renderSentence(block, sentence, index))}
+        </AppText>
       ))}
-    </AppText>
+    </View>
   );
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Icon } from "@/components/primitives/Icon";
 import { ListRow } from "@/components/shared/ListRow";
+import { RowGroup } from "@/components/shared/RowGroup";
 import { SectionHeading } from "@/components/shared/SectionHeading";
 import { getDatabaseByteCount } from "@/database/backup/countContents";
 import { useLibrary } from "@/features/library/LibraryContext";
@@ -10,7 +11,6 @@ import { useLibraryQuery } from "@/features/library/useLibraryQuery";
 import { useRootNavigation } from "@/features/shell/useRootNavigation";
 
 import { formatByteCount } from "./formatByteCount";
-import { RowGroup } from "./RowGroup";
 
 function StorageRow(): ReactElement {
   const { t } = useTranslation();

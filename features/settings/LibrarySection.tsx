@@ -3,12 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { Icon } from "@/components/primitives/Icon";
 import { ListRow } from "@/components/shared/ListRow";
+import { RowGroup } from "@/components/shared/RowGroup";
 import { SectionHeading } from "@/components/shared/SectionHeading";
 import { useIsBackupOverdue } from "@/features/backup/useIsBackupOverdue";
 import { useLastBackupLabel } from "@/features/backup/useLastBackupLabel";
 import { useRootNavigation } from "@/features/shell/useRootNavigation";
-
-import { RowGroup } from "./RowGroup";
 
 export function LibrarySection(): ReactElement {
   const { t } = useTranslation();

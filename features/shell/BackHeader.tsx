@@ -35,7 +35,7 @@ export function BackHeader({ title, children }: BackHeaderProps): ReactElement {
 
   const backButton = (
     <HeaderExitButton
-      hasChevron
+      kind="back"
       label={screenName ?? t("common.back")}
       accessibilityLabel={screenName && t("common.backTo", { screenName })}
       onPress={navigation.goBack}

@@ -13,7 +13,9 @@ export function CancelHeader({ title }: { title: string }): ReactElement {
   return (
     <ScreenHeader
       title={title}
-      leading={<HeaderExitButton label={t("common.cancel")} onPress={navigation.goBack} />}
+      leading={
+        <HeaderExitButton kind="cancel" label={t("common.cancel")} onPress={navigation.goBack} />
+      }
     />
   );
 }

@@ -6,9 +6,9 @@ import { AppText } from "@/components/primitives/AppText";
 import { Button } from "@/components/primitives/Button";
 import { BottomBar } from "@/components/shared/BottomBar";
 import { CommentCard } from "@/components/shared/CommentCard";
-import { HighlightedText } from "@/components/shared/HighlightedText";
 import { MenuButton } from "@/components/shared/MenuButton";
 import type { MenuItem } from "@/components/shared/PopupMenu";
+import { SourceText } from "@/components/shared/SourceText";
 import { BookCard } from "@/features/book/BookCard";
 import { useLibraryMutation } from "@/features/library/useLibraryMutation";
 import { BackHeader } from "@/features/shell/BackHeader";
@@ -84,7 +84,7 @@ export function SourceDetail({ contents, notice }: SourceDetailProps): ReactElem
         {source.text === "" ? (
           <AppText color="textTertiary">{t("sources.noText.title")}</AppText>
         ) : (
-          <HighlightedText variant="reading" text={source.text} ranges={anchoredPhrases} />
+          <SourceText text={source.text} ranges={anchoredPhrases} />
         )}
       </SourcePhraseList>
       <BottomBar isRow>

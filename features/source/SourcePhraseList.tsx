@@ -38,11 +38,16 @@ const SourcePhraseRow = memo(function SourcePhraseRow({
 
 interface SourcePhraseListProps {
   phrases: readonly PhraseItem[];
+  hasTextSelection?: boolean;
   /** The source itself, which scrolls above its phrases. */
   children: ReactNode;
 }
 
-export function SourcePhraseList({ phrases, children }: SourcePhraseListProps): ReactElement {
+export function SourcePhraseList({
+  phrases,
+  hasTextSelection = false,
+  children,
+}: SourcePhraseListProps): ReactElement {
   const { t } = useTranslation();
   const header = (
     <View style={readingColumn}>
@@ -63,6 +68,8 @@ export function SourcePhraseList({ phrases, children }: SourcePhraseListProps): 
       ListHeaderComponent={header}
       // Android's default detaches off-screen views, which would end a text selection.
       removeClippedSubviews={false}
+      // Android would scroll the text under the first long-press. Later it follows a dragged handle.
+      scrollsChildToFocus={hasTextSelection}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

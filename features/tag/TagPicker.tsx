@@ -51,6 +51,7 @@ export function TagPicker({
         ref={listRef}
         data={tags}
         initialNumToRender={20}
+        keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         onContentSizeChange={revealNewTag}
         renderItem={({ item: tag }) => (

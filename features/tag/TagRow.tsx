@@ -12,6 +12,9 @@ import type { TagWithCount } from "@/database/queries/tags";
 import { useServices } from "@/provider/ServicesContext";
 import { createStylesHook, size, spacing } from "@/theme";
 
+/** Without a delay, a quick tap can start a drag after the finger has left the screen. */
+const DRAG_DELAY_MS = 100;
+
 interface TagRowProps {
   tag: TagWithCount;
   onPress: () => void;
@@ -69,7 +72,13 @@ export function TagRow({
       </View>
       <MenuButton label={t("tags.list.actionsFor", { name: tag.name })} items={menuItems} isInRow />
       {/* Screen readers reorder with the menu's Move up and Move down instead. */}
-      <Pressable aria-hidden testID="drag-handle" onPressIn={handleDragStart} style={styles.handle}>
+      <Pressable
+        aria-hidden
+        testID="drag-handle"
+        delayLongPress={DRAG_DELAY_MS}
+        onLongPress={handleDragStart}
+        style={styles.handle}
+      >
         <Icon name="reorder-two-outline" color="textTertiary" />
       </Pressable>
     </View>

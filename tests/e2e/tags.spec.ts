@@ -38,10 +38,15 @@ test("dragging a tag by its handle reorders the list", async ({ page }) => {
   await page.goto("/");
   await openTab(page, "Tags");
 
-  await page
-    .getByTestId("drag-handle")
-    .first()
-    .dragTo(page.getByTestId("drag-handle").nth(2), { steps: 30, force: true });
+  const handle = page.getByTestId("drag-handle").first();
+  const restingBox = await handle.boundingBox();
+  await handle.hover();
+  await page.mouse.down();
+  // The row grows when the drag starts.
+  await expect.poll(() => handle.boundingBox()).not.toEqual(restingBox);
+  const { x = 0, y = 0, height = 0 } = restingBox ?? {};
+  await page.mouse.move(x + 10, y + 2.5 * height, { steps: 30 });
+  await page.mouse.up();
 
   await expect(page.getByRole("button", { name: /^Actions for/ }).nth(2)).toHaveAccessibleName(
     "Actions for Scenery/Description",

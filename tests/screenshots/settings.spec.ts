@@ -60,9 +60,9 @@ test("import", async ({ page, t, saveScreenshot }) => {
   await saveScreenshot("import-preview");
   await pressButton(page, t("import.preview.confirm", { count }));
   await saveScreenshot("import-progress", { isTransient: true });
-  await getVisibleText(page, t("import.result.showPhrases")).waitFor();
+  await getVisibleText(page, t("phrases.list.show")).waitFor();
   await saveScreenshot("import-result");
-  await pressButton(page, t("import.result.showPhrases"));
+  await pressButton(page, t("phrases.list.show"));
   await saveScreenshot("phrases-backup-notice");
 });
 

@@ -12,7 +12,7 @@ export async function openAddOption(option: "Camera" | "Photo" | "Type text") {
   await pressButton(option);
 }
 
-export async function waitForRecognition() {
+async function waitForRecognition() {
   await screen.findByRole("button", { name: "Rotate", disabled: false });
 }
 

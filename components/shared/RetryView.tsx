@@ -5,14 +5,16 @@ import { Button } from "@/components/primitives/Button";
 
 import { StatusView } from "./StatusView";
 
-export function LoadErrorView({ onRetry }: { onRetry: () => void }): ReactElement {
+interface RetryViewProps {
+  title: string;
+  message: string;
+  onRetry: () => void;
+}
+
+export function RetryView({ title, message, onRetry }: RetryViewProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <StatusView
-      graphic="alert-circle-outline"
-      title={t("common.loadError.title")}
-      message={t("common.loadError.message")}
-    >
+    <StatusView graphic="alert-circle-outline" title={title} message={message}>
       <Button label={t("common.retry")} onPress={onRetry} />
     </StatusView>
   );
