@@ -1,9 +1,9 @@
 import { and, gt, lt, sql } from "drizzle-orm";
 
-import { phrases, sources } from "@/database/schema";
+import { books, phrases, sources } from "@/database/schema";
 import type { QueryHandle } from "@/database/types";
 
-// The Phrases screen repeats these queries after every write, so each reads a few index entries.
+// The Phrases screen repeats these queries after every write, so none scans a large table.
 
 export async function hasMinPhraseCount(handle: QueryHandle, minCount: number): Promise<boolean> {
   const rows = await handle.select({ id: phrases.id }).from(phrases).limit(minCount);
@@ -16,7 +16,7 @@ export async function hasEditBetween(
   startTime: number,
   endTime: number,
 ): Promise<boolean> {
-  for (const table of [phrases, sources]) {
+  for (const table of [phrases, sources, books]) {
     const rows = await handle
       .select({ exists: sql`1` })
       .from(table)
