@@ -4,6 +4,8 @@ import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 import { phrases, phraseTags, sources, sourceSearchTexts } from "@/database/schema";
 import { normalizeSearchText } from "@/domain/search/normalizeSearchText";
 
+import { containsText } from "./containsText";
+
 export interface PhraseFilter {
   query?: string;
   includesSourceText?: boolean;
@@ -32,12 +34,6 @@ function hasRelatedRow(
     : sql`${column} in (${subquery})`;
 }
 
-/** GLOB skips LIKE's case folding, which the normalised text does not need. */
-export function containsText(column: SQLiteColumn, searchText: string): SQL {
-  const pattern = `*${searchText.replace(/[*?[]/g, "[$&]")}*`;
-  return sql`${column} glob ${pattern}`;
-}
-
 function hasSourceText(searchText: string, strategy: SubqueryStrategy): SQL {
   const condition = containsText(sourceSearchTexts.searchText, searchText);
   return hasRelatedRow(phrases.sourceId, sourceSearchTexts.sourceId, condition, strategy);
@@ -51,20 +47,24 @@ function isInBook(bookId: string, strategy: SubqueryStrategy): SQL {
   return hasRelatedRow(phrases.sourceId, sources.id, eq(sources.bookId, bookId), strategy);
 }
 
-export function matchesFilter(filter: PhraseFilter, strategy: SubqueryStrategy): SQL | undefined {
-  const { query = "", includesSourceText, tagIds = [], bookId } = filter;
-  const scopeConditions = tagIds.map((tagId) => hasTag(tagId, strategy));
-  if (bookId) scopeConditions.push(isInBook(bookId, strategy));
-  const searchText = normalizeSearchText(query);
-  if (!searchText) return and(...scopeConditions);
-
-  // A tag or a book leaves few sources to read, and materializing would read them all.
-  const sourceStrategy = scopeConditions.length > 0 ? "correlated" : strategy;
+function isInScope(
+  { tagIds = [], bookId }: PhraseFilter,
+  strategy: SubqueryStrategy,
+): SQL | undefined {
   return and(
-    ...scopeConditions,
-    or(
-      containsText(phrases.searchText, searchText),
-      includesSourceText ? hasSourceText(searchText, sourceStrategy) : undefined,
-    ),
+    ...tagIds.map((tagId) => hasTag(tagId, strategy)),
+    bookId ? isInBook(bookId, strategy) : undefined,
   );
+}
+
+/** `strategy` applies to the first condition. Few phrases pass it, so the second is correlated. */
+export function matchesFilter(filter: PhraseFilter, strategy: SubqueryStrategy): SQL | undefined {
+  const searchText = normalizeSearchText(filter.query ?? "");
+  if (!searchText) return isInScope(filter, strategy);
+
+  const hasOwnText = containsText(phrases.searchText, searchText);
+  if (!filter.includesSourceText) return and(hasOwnText, isInScope(filter, "correlated"));
+
+  const scope = isInScope(filter, strategy);
+  return and(scope, or(hasOwnText, hasSourceText(searchText, scope ? "correlated" : strategy)));
 }

@@ -4,7 +4,8 @@ import { phrases, sources } from "@/database/schema";
 import type { Phrase, QueryHandle } from "@/database/types";
 import { normalizeSearchText } from "@/domain/search/normalizeSearchText";
 
-import { containsText, matchesFilter, type PhraseFilter } from "./phraseConditions";
+import { containsText } from "./containsText";
+import { matchesFilter, type PhraseFilter } from "./phraseConditions";
 import { listPhraseItems, type PhraseItem } from "./phraseItems";
 import { isOneOf } from "./sqlHelpers";
 
@@ -12,8 +13,8 @@ export type { PhraseFilter };
 
 export const PAGE_SIZE = 30;
 
-/** Most filters fill a page from this many phrases, so that the rest need not be read. */
-const LOOKAHEAD_COUNT = 1_000;
+/** A common word or tag fills a page from this many phrases, so that the rest are not read. */
+const LOOKAHEAD_COUNT = 300;
 
 const NEWEST_FIRST = sql`${desc(phrases.createdAt)}, ${desc(phrases.id)}`;
 
