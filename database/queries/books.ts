@@ -1,4 +1,4 @@
-import { count, eq } from "drizzle-orm";
+import { eq, sql, type SQL } from "drizzle-orm";
 
 import { books, phrases, sources } from "@/database/schema";
 import type { Book, QueryHandle } from "@/database/types";
@@ -41,23 +41,19 @@ export async function listBooksWithCounts(
   handle: QueryHandle,
   language: Language,
 ): Promise<BookWithCount[]> {
-  const rows = await handle
-    .select({ ...bookSummaryColumns, phraseCount: count(phrases.sourceId) })
-    .from(books)
-    .leftJoin(sources, eq(sources.bookId, books.id))
-    .leftJoin(phrases, eq(phrases.sourceId, sources.id))
-    .groupBy(books.id);
+  const phraseCount = countPhrasesOfBook(handle, books.id);
+  const rows = await handle.select({ ...bookSummaryColumns, phraseCount }).from(books);
   const compareTitles = createTitleComparator(language);
   return rows.sort((first, second) => compareTitles(first.title, second.title));
 }
 
-export async function countPhrasesOfBook(handle: QueryHandle, bookId: string): Promise<number> {
-  const [row] = await handle
-    .select({ phraseCount: count() })
-    .from(sources)
-    .innerJoin(phrases, eq(phrases.sourceId, sources.id))
-    .where(eq(sources.bookId, bookId));
-  return row?.phraseCount ?? 0;
+/** The result can be awaited, or selected as a subquery. */
+export function countPhrasesOfBook(
+  handle: QueryHandle,
+  bookId: string | typeof books.id,
+): SQL<number> & Promise<number> {
+  const phrasesWithSources = sql`${phrases} join ${sources} on ${eq(sources.id, phrases.sourceId)}`;
+  return handle.$count(phrasesWithSources, eq(sources.bookId, bookId));
 }
 
 export async function updateBook(
