@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { statSync } from "node:fs";
+import { constants, statSync } from "node:fs";
 import { copyFile, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
@@ -8,6 +8,11 @@ import type { BackupFile, BackupStore, OutputDirectory, PickedFile } from "@/ser
 import { openNodeConnection } from "./openNodeConnection";
 
 // The file services on Node's file system, for tests and benchmarks. Here a URI is a file path.
+
+/** Without COPYFILE_EXCL, Node truncates the new file, and ext4 then flushes it on close. */
+function copyToNewFile(filePath: string, copyPath: string): Promise<void> {
+  return copyFile(filePath, copyPath, constants.COPYFILE_EXCL);
+}
 
 export function createPickedFile(filePath: string): PickedFile {
   return {
@@ -25,7 +30,7 @@ export function createOutputDirectory(directoryPath: string): OutputDirectory {
       return fileName;
     },
     async copyFile(fileName, temporaryUri) {
-      await copyFile(temporaryUri, path.join(directoryPath, fileName));
+      await copyToNewFile(temporaryUri, path.join(directoryPath, fileName));
       return fileName;
     },
   };
@@ -51,7 +56,7 @@ export function createNodeBackupStore(cacheDirectory: string): BackupStore {
     createFile: async () => openBackupFile(path.join(cacheDirectory, randomUUID())),
     async openCopy(pickedFile) {
       const copyPath = path.join(cacheDirectory, randomUUID());
-      await copyFile(pickedFile.uri, copyPath);
+      await copyToNewFile(pickedFile.uri, copyPath);
       return openBackupFile(copyPath);
     },
   };
