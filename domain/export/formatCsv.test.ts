@@ -9,7 +9,7 @@ import { formatCsv } from "./formatCsv";
 function formatPhrase(text: string, pageLabel: string | null = null) {
   const createdAt = new Date("2024-03-05T21:07:08Z");
   const phrases = [{ text, pageLabel, note: null, tagNames: ["雨", "町"], createdAt }];
-  return formatCsv([{ title: "雨の町", author: "山田 花", comment: null, phrases }]);
+  return [...formatCsv([{ title: "雨の町", author: "山田 花", comment: null, phrases }])].join("");
 }
 
 function readFirstRow(csvText: string) {
@@ -70,7 +70,10 @@ test("importing any export gives the same phrases", () => {
         phrases.map((exported) => ({ ...exported, bookTitle: title, author })),
       );
 
-      expect(parseHighlightCsv(formatCsv(books))).toMatchObject({ highlights, skippedEntries: [] });
+      expect(parseHighlightCsv([...formatCsv(books)].join(""))).toMatchObject({
+        highlights,
+        skippedEntries: [],
+      });
     }),
     { seed: 5, numRuns: 300 },
   );

@@ -2,26 +2,36 @@ import Papa from "papaparse";
 
 import { escapeCell, formatTagsCell } from "@/domain/import/csv/cellEncoding";
 
-import type { ExportedBook } from "./types";
+import type { ExportedBook, ExportedPhrase } from "./types";
 
 // Without it, Excel reads the file in the system code page and garbles Japanese.
 const BYTE_ORDER_MARK = "\uFEFF";
 const COLUMN_NAMES = ["Highlight", "Title", "Author", "Page", "Note", "Tags", "Date"];
 
-/** Formats one row per phrase, in the layout that `parseHighlightCsv` reads back unchanged. */
-export function formatCsv(books: readonly ExportedBook[]): string {
-  const rows = books.flatMap((book) =>
-    book.phrases.map((phrase) =>
-      [
-        phrase.text,
-        book.title ?? "",
-        book.author ?? "",
-        phrase.pageLabel ?? "",
-        phrase.note ?? "",
-        formatTagsCell(phrase.tagNames),
-        phrase.createdAt.toISOString(),
-      ].map(escapeCell),
-    ),
-  );
-  return `${BYTE_ORDER_MARK}${Papa.unparse([COLUMN_NAMES, ...rows])}\r\n`;
+/**
+ * Formats one row per phrase, in the layout that `parseHighlightCsv` reads back unchanged.
+ * Yields the header, then one chunk per book that has phrases.
+ */
+export function* formatCsv(books: readonly ExportedBook[]): Generator<string> {
+  yield BYTE_ORDER_MARK + formatRows([COLUMN_NAMES]);
+  for (const book of books) {
+    if (book.phrases.length === 0) continue;
+    yield formatRows(book.phrases.map((phrase) => listCells(book, phrase)));
+  }
+}
+
+function listCells(book: ExportedBook, phrase: ExportedPhrase): string[] {
+  return [
+    phrase.text,
+    book.title ?? "",
+    book.author ?? "",
+    phrase.pageLabel ?? "",
+    phrase.note ?? "",
+    formatTagsCell(phrase.tagNames),
+    phrase.createdAt.toISOString(),
+  ].map(escapeCell);
+}
+
+function formatRows(rows: string[][]): string {
+  return `${Papa.unparse(rows)}\r\n`;
 }

@@ -9,9 +9,14 @@ export interface MarkdownLabels {
   formatPageLabel: (pageLabel: string) => string;
 }
 
-/** Formats a heading per book and a block quote per phrase. */
-export function formatMarkdown(books: readonly ExportedBook[], labels: MarkdownLabels): string {
-  return `${joinBlocks(books.map((book) => formatBook(book, labels)))}\n`;
+/** Formats a heading per book and a block quote per phrase. Yields one chunk per book. */
+export function* formatMarkdown(
+  books: readonly ExportedBook[],
+  labels: MarkdownLabels,
+): Generator<string> {
+  for (const [index, book] of books.entries()) {
+    yield `${index > 0 ? "\n" : ""}${formatBook(book, labels)}\n`;
+  }
 }
 
 function formatBook(book: ExportedBook, labels: MarkdownLabels): string {

@@ -11,6 +11,9 @@ import type { OutputDirectory } from "@/services/types";
 
 import { type ExportScope, readExportedBooks } from "./readExportedBooks";
 
+/** The part of the progress bar that reading takes. Formatting takes the rest. */
+const READ_SHARE = 0.75;
+
 interface ExportRequest extends ExportScope {
   format: ExportFormat;
   directory: Pick<OutputDirectory, "writeText">;
@@ -23,15 +26,22 @@ export async function exportPhrases(
   reportProgress: ReportProgress,
 ): Promise<string> {
   const books = await database.runQuery((handle) =>
-    readExportedBooks(handle, scope, reportProgress),
+    readExportedBooks(handle, scope, (progress) => reportProgress(READ_SHARE * progress)),
   );
-  const text =
+  const chunks =
     format === "csv" ? formatCsv(books) : formatMarkdown(books, createLabels(scope.language));
+  const formattedChunks: string[] = [];
+  for (const chunk of chunks) {
+    formattedChunks.push(chunk);
+    const progress = formattedChunks.length / (books.length + 1);
+    await reportProgress(READ_SHARE + (1 - READ_SHARE) * progress);
+  }
   // The last chance to cancel: once the file is written, the export has succeeded.
   await reportProgress(1);
 
   const bookTitle = scope.bookId === undefined ? null : (books[0]?.title ?? null);
-  return directory.writeText(createExportFileName(bookTitle, format, new Date()), text);
+  const fileName = createExportFileName(bookTitle, format, new Date());
+  return directory.writeText(fileName, formattedChunks.join(""));
 }
 
 function createLabels(language: Language): MarkdownLabels {

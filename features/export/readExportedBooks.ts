@@ -37,9 +37,12 @@ export async function readExportedBooks(
   const books = (await listBooks(handle))
     .filter((book) => bookId === undefined || book.id === bookId)
     .sort((first, second) => compareTitles(first.title, second.title));
-  return [...books, null]
-    .map((book) => createExportedBook(book, itemsByBookId.get(book?.id ?? null) ?? []))
-    .filter((book) => book.phrases.length > 0 || book.comment !== null);
+  const exportedBooks: ExportedBook[] = [];
+  for (const book of [...books, null]) {
+    exportedBooks.push(createExportedBook(book, itemsByBookId.get(book?.id ?? null) ?? []));
+    await reportProgress(1);
+  }
+  return exportedBooks.filter((book) => book.phrases.length > 0 || book.comment !== null);
 }
 
 function createExportedBook(book: Book | null, items: readonly PhraseItem[]): ExportedBook {
