@@ -8,6 +8,7 @@ import {
   spacing,
   tintColor,
   useColors,
+  useIsNarrowWindow,
   type ColorName,
 } from "@/theme";
 
@@ -49,6 +50,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isIconHidden = useIsNarrowWindow() && isCompact && variant !== "link";
   const labelColor = LABEL_COLORS[variant];
 
   return (
@@ -66,7 +68,9 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[labelColor]} />}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 20} color={labelColor} />}
+      {icon && !isLoading && !isIconHidden && (
+        <Icon name={icon} size={isCompact ? 18 : 20} color={labelColor} />
+      )}
       <AppText
         variant={isCompact ? "pill" : "button"}
         color={labelColor}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "react-native-paper";
 
-import { radius, size, spacing, typography, useColors } from "@/theme";
+import { radius, size, spacing, typography, useColors, useIsNarrowWindow } from "@/theme";
 
 import { ColorDot } from "./ColorDot";
 import { Icon, type IconName } from "./Icon";
@@ -27,6 +27,7 @@ export function Pill({
   dotColor,
 }: PillProps): ReactElement {
   const colors = useColors();
+  const isNarrowWindow = useIsNarrowWindow();
   const contentColor = isSelected ? "onPrimary" : "textPrimary";
 
   function renderLeading(): ReactElement {
@@ -44,7 +45,7 @@ export function Pill({
       selected={isSelected}
       disabled={isDisabled}
       showSelectedCheck={false}
-      icon={icon || dotColor ? renderLeading : undefined}
+      icon={dotColor || (icon && !isNarrowWindow) ? renderLeading : undefined}
       hitSlop={HIT_SLOP}
       onPress={() => onPress()}
       style={[

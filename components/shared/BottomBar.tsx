@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { contentColumn, createStylesHook, spacing } from "@/theme";
 
+import { DoubleTapGuard } from "./DoubleTapGuard";
+
 interface BottomBarProps {
   /** Lays the children side by side, wrapping when they do not fit. */
   isRow?: boolean;
@@ -16,6 +18,7 @@ export function BottomBar({ isRow = false, children }: BottomBarProps): ReactEle
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View style={[styles.content, isRow && styles.row]}>{children}</View>
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
+    minWidth: size.touchTarget,
     minHeight: size.touchTarget,
     borderRadius: radius.menu,
   },

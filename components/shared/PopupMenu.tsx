@@ -1,13 +1,8 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Animated,
-  StyleSheet,
-  useWindowDimensions,
-  type ScaledSize,
-  type ViewStyle,
-} from "react-native";
+import { Animated, StyleSheet, useWindowDimensions, type ViewStyle } from "react-native";
 import { Modal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/primitives/AppText";
 import { Icon, type IconName } from "@/components/primitives/Icon";
@@ -40,19 +35,26 @@ interface PopupMenuProps {
   onDismiss: () => void;
 }
 
-/** Opens towards the middle of the window, where there is more room. */
-function getPlacement(anchor: MenuAnchor, window: ScaledSize): ViewStyle {
-  const paddingRight = Math.max(window.width - anchor.right, spacing.md);
-  return anchor.top < window.height / 2
-    ? { justifyContent: "flex-start", paddingTop: anchor.bottom, paddingRight }
-    : { justifyContent: "flex-end", height: anchor.top, paddingRight };
+/** Below the anchor where the menu fits, otherwise above it, and always inside the safe area. */
+function useMenuPlacement(anchor: MenuAnchor | null, menuHeight: number | null): ViewStyle | null {
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  if (anchor === null || menuHeight === null) return null;
+
+  const fitsBelow = anchor.bottom + menuHeight + spacing.sm <= window.height - insets.bottom;
+  const top = fitsBelow ? anchor.bottom : anchor.top - menuHeight;
+  return {
+    paddingTop: Math.max(top, insets.top + spacing.sm),
+    paddingRight: Math.max(window.width - anchor.right, spacing.md),
+  };
 }
 
 export function PopupMenu({ anchor, items, onDismiss }: PopupMenuProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const window = useWindowDimensions();
-  const opacity = useTransitionProgress(anchor !== null);
+  const [menuHeight, setMenuHeight] = useState<number | null>(null);
+  const placement = useMenuPlacement(anchor, menuHeight);
+  const opacity = useTransitionProgress(placement !== null);
 
   function handleSelect(item: MenuItem): void {
     onDismiss();
@@ -66,10 +68,14 @@ export function PopupMenu({ anchor, items, onDismiss }: PopupMenuProps): ReactEl
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t("common.close")}
         theme={CLEAR_BACKDROP_THEME}
-        style={[styles.modal, anchor && getPlacement(anchor, window)]}
+        style={[styles.modal, placement]}
         contentContainerStyle={styles.surface}
       >
-        <Animated.View role="menu" style={[styles.menu, { opacity }]}>
+        <Animated.View
+          role="menu"
+          onLayout={(event) => setMenuHeight(event.nativeEvent.layout.height)}
+          style={[styles.menu, { opacity }]}
+        >
           {items.map((item, index) => {
             const color = item.isDestructive ? "error" : "textPrimary";
             return (
@@ -94,7 +100,7 @@ export function PopupMenu({ anchor, items, onDismiss }: PopupMenuProps): ReactEl
 }
 
 const useStyles = createStylesHook((colors) => ({
-  modal: { alignItems: "flex-end", marginTop: 0, marginBottom: 0 },
+  modal: { justifyContent: "flex-start", alignItems: "flex-end", marginTop: 0, marginBottom: 0 },
   surface: { borderRadius: radius.menu },
   menu: {
     width: 232,

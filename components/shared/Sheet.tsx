@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { contentColumn, createStylesHook, radius, spacing } from "@/theme";
 import { useTransitionProgress } from "@/theme/motion";
 
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { KeyboardSpacer } from "./KeyboardSpacer";
 import { Overlay } from "./Overlay";
 import { SheetHandle } from "./SheetHandle";
@@ -54,6 +55,7 @@ export function Sheet({ isVisible, onDismiss, children }: SheetProps): ReactElem
           <SheetHandle onSwipeDown={onDismiss} />
           {visibleContent}
           <KeyboardSpacer />
+          <DoubleTapGuard />
         </Animated.View>
       </Modal>
     </Overlay>

@@ -25,6 +25,7 @@ export function ReviewDeck({ phrases }: { phrases: readonly PhraseItem[] }): Rea
   const [index, setIndex] = useState(() => countReviewedToday(phrases));
   const markReviewed = useLibraryMutation(markPhraseReviewed, {
     onSuccess: () => setIndex(index + 1),
+    refreshesQueries: false,
   });
   const phrase = phrases[index];
 
@@ -45,10 +46,10 @@ export function ReviewDeck({ phrases }: { phrases: readonly PhraseItem[] }): Rea
     <>
       <ReviewProgress currentIndex={index} totalCount={phrases.length} />
       <ReviewCard key={phrase.id} phrase={phrase} />
-      <BottomBar isRow>
+      <BottomBar key={index} isRow>
         <Button
           variant="secondary"
-          label={t("phrases.detail.openPage")}
+          label={t("review.showInPage")}
           onPress={() => navigation.navigate("PhraseDetail", { phraseId: phrase.id })}
           style={styles.action}
         />

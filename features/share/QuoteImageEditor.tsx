@@ -6,7 +6,7 @@ import { Button } from "@/components/primitives/Button";
 import { BottomBar } from "@/components/shared/BottomBar";
 import { SegmentedControl } from "@/components/shared/SegmentedControl";
 import type { PhraseItem } from "@/database/queries/phraseItems";
-import { readingColumn, shadow, spacing } from "@/theme";
+import { createStylesHook, readingColumn, shadow, spacing } from "@/theme";
 import { QUOTE_STYLE_NAMES, type QuoteStyleName } from "@/theme/tokens/quoteStyles";
 
 import { QuoteCard } from "./QuoteCard";
@@ -16,6 +16,7 @@ const MAX_CARD_WIDTH = 400;
 
 export function QuoteImageEditor({ phrase }: { phrase: PhraseItem }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const window = useWindowDimensions();
   const cardRef = useRef<View>(null);
   const [styleName, setStyleName] = useState<QuoteStyleName>("paper");
@@ -33,7 +34,7 @@ export function QuoteImageEditor({ phrase }: { phrase: PhraseItem }): ReactEleme
         />
       </View>
       <ScrollView contentContainerStyle={styles.preview}>
-        <View style={styles.shadow}>
+        <View style={styles.frame}>
           <QuoteCard ref={cardRef} phrase={phrase} styleName={styleName} width={cardWidth} />
         </View>
       </ScrollView>
@@ -42,7 +43,7 @@ export function QuoteImageEditor({ phrase }: { phrase: PhraseItem }): ReactEleme
           variant="secondary"
           isCompact
           icon="copy-outline"
-          label={t("phrases.image.copy")}
+          label={t("phrases.share.copy")}
           onPress={copyImage}
           style={styles.action}
         />
@@ -50,16 +51,17 @@ export function QuoteImageEditor({ phrase }: { phrase: PhraseItem }): ReactEleme
           variant="secondary"
           isCompact
           icon="download-outline"
-          label={t("phrases.image.save")}
+          label={t("common.save")}
           onPress={saveImage}
           style={styles.action}
         />
         {shareImage && (
           <Button
+            isCompact
             icon="share-outline"
-            label={t("phrases.image.share")}
+            label={t("phrases.share.share")}
             onPress={shareImage}
-            style={styles.share}
+            style={styles.action}
           />
         )}
       </BottomBar>
@@ -67,7 +69,7 @@ export function QuoteImageEditor({ phrase }: { phrase: PhraseItem }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   stylePicker: { ...readingColumn, paddingVertical: spacing.lg },
   preview: {
     flexGrow: 1,
@@ -76,7 +78,10 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xl,
   },
-  shadow: { boxShadow: shadow.high },
+  frame: {
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+    boxShadow: shadow.high,
+  },
   action: { flexGrow: 1 },
-  share: { width: "100%" },
-});
+}));

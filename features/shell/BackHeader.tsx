@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 
 import { HeaderExitButton } from "@/components/shared/HeaderExitButton";
 import { ScreenHeader } from "@/components/shared/ScreenHeader";
+import { useIsNarrowWindow } from "@/theme";
 
 import { useRootNavigation } from "./useRootNavigation";
 
@@ -32,12 +33,13 @@ export function BackHeader({ title, children }: BackHeaderProps): ReactElement {
   const navigation = useRootNavigation();
   const screenNames: Record<string, string> = t("common.screenNames", { returnObjects: true });
   const screenName = screenNames[usePreviousRouteName()];
+  const isLabelHidden = useIsNarrowWindow() && title !== undefined;
 
   const backButton = (
     <HeaderExitButton
       kind="back"
-      label={screenName ?? t("common.back")}
-      accessibilityLabel={screenName && t("common.backTo", { screenName })}
+      label={isLabelHidden ? "" : (screenName ?? t("common.back"))}
+      accessibilityLabel={screenName ? t("common.backTo", { screenName }) : t("common.back")}
       onPress={navigation.goBack}
     />
   );

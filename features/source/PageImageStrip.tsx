@@ -38,5 +38,5 @@ export function PageImageStrip({ imagePaths, children }: PageImageStripProps): R
 const styles = StyleSheet.create({
   strip: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
   thumbnail: { borderRadius: radius.chip },
-  details: { flexGrow: 1, flexBasis: 210, gap: spacing.xs },
+  details: { flexGrow: 1, flexBasis: "60%", gap: spacing.xs },
 });

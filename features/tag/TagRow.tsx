@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useReorderableDrag } from "react-native-reorderable-list";
 
+import { ColorDot } from "@/components/primitives/ColorDot";
 import { Icon } from "@/components/primitives/Icon";
 import { IconTile } from "@/components/shared/IconTile";
 import { ListRow } from "@/components/shared/ListRow";
@@ -10,7 +11,7 @@ import { MenuButton } from "@/components/shared/MenuButton";
 import type { MenuItem } from "@/components/shared/PopupMenu";
 import type { TagWithCount } from "@/database/queries/tags";
 import { useServices } from "@/provider/ServicesContext";
-import { createStylesHook, size, spacing } from "@/theme";
+import { createStylesHook, size, spacing, useIsNarrowWindow } from "@/theme";
 
 /** Without a delay, a quick tap can start a drag after the finger has left the screen. */
 const DRAG_DELAY_MS = 100;
@@ -37,6 +38,7 @@ export function TagRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { haptics } = useServices();
+  const isNarrowWindow = useIsNarrowWindow();
   const startDrag = useReorderableDrag();
 
   const menuItems: MenuItem[] = [
@@ -64,7 +66,13 @@ export function TagRow({
         <ListRow
           title={tag.name}
           subtitle={t("common.phraseCount", { count: tag.phraseCount })}
-          leading={<IconTile icon="pricetag" color={tag.color} />}
+          leading={
+            isNarrowWindow ? (
+              <ColorDot color={tag.color} />
+            ) : (
+              <IconTile icon="pricetag" color={tag.color} />
+            )
+          }
           hasChevron={false}
           hasDivider={false}
           onPress={onPress}

@@ -143,7 +143,7 @@ test("a quote image is copied to the clipboard", async () => {
   const { services } = await openQuoteImage();
   services.viewCapture.captureBase64.mockResolvedValue("cG5n");
 
-  await pressButton("Copy image");
+  await pressButton("Copy");
 
   expect(services.clipboard.writeImage).toHaveBeenCalledWith("cG5n");
 });
@@ -153,7 +153,7 @@ test("a quote image is saved to the picked directory", async () => {
   const copyFile = jest.fn().mockResolvedValue("keepline-quote (2).png");
   services.filePicker.pickDirectory.mockResolvedValue({ copyFile });
 
-  await pressButton("Save image");
+  await pressButton("Save");
 
   expect(copyFile).toHaveBeenCalledWith("keepline-quote.png", imageUri);
   expect(await screen.findByText("Saved as keepline-quote (2).png.")).toBeOnTheScreen();
@@ -162,7 +162,7 @@ test("a quote image is saved to the picked directory", async () => {
 test("a shared quote image is deleted from the cache afterwards", async () => {
   const { services, imageUri } = await openQuoteImage();
 
-  await pressButton("Share image");
+  await pressButton("Share");
 
   expect(services.shareSheet.shareImage).toHaveBeenCalledWith(imageUri);
   expect(services.imageStore.files.has(imageUri)).toBe(false);

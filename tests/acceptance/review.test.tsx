@@ -23,10 +23,10 @@ test("review shows one phrase at a time", async () => {
   expect(screen.queryByText("Herons wait.")).not.toBeOnTheScreen();
 });
 
-test("Open page shows the phrase in its page", async () => {
+test("Show in page shows the phrase in its page", async () => {
   await openReview();
 
-  await pressButton("Open page");
+  await pressButton("Show in page");
 
   expect(await screen.findByText("So they said. Salt keeps.")).toBeOnTheScreen();
 });
