@@ -78,6 +78,10 @@ export function resetLastPage(draft: Draft): Draft {
   };
 }
 
+export function dropLastPage(draft: Draft): Draft {
+  return { ...resetLastPage(draft), pages: draft.pages.slice(0, -1) };
+}
+
 /** Whether `resetLastPage` would lose typing. */
 export function hasEditsSinceLastPage(draft: Draft): boolean {
   const page = getLastPage(draft);

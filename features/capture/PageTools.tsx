@@ -62,6 +62,14 @@ export function PageTools({
           isDisabled={isRecognizing}
           onPress={actions.addNextPage}
         />
+        {draft.pages.length > 1 && (
+          <Pill
+            icon="close"
+            label={t("capture.editor.removePage")}
+            isDisabled={isRecognizing}
+            onPress={actions.removePage}
+          />
+        )}
       </View>
       {(lastStatus === "empty" || lastStatus === "failed") && (
         <NoticeBanner tone="warning" message={t("capture.editor.noText")} />

@@ -1,7 +1,12 @@
 import { deleteDraft, insertDraft, updateDraft } from "@/database/queries/drafts";
 import { getSettings } from "@/database/queries/settings";
 import type { QueryHandle } from "@/database/types";
-import { addPendingPage, getLastPage, resetLastPage } from "@/domain/source/draftPages";
+import {
+  addPendingPage,
+  dropLastPage,
+  getLastPage,
+  resetLastPage,
+} from "@/domain/source/draftPages";
 import type { Draft, DraftKind } from "@/domain/source/types";
 import { runImageTransaction } from "@/features/library/runImageTransaction";
 import type { Library } from "@/features/library/types";
@@ -99,6 +104,15 @@ export async function rotateLastPage(library: Library, draft: Draft): Promise<Dr
     updateDraft,
   );
   return nextDraft;
+}
+
+export function removeLastPage(library: Library, draft: Draft): Promise<Draft> {
+  const nextDraft = dropLastPage(draft);
+  return runImageTransaction(library.imageStore, async (images) => {
+    await saveDraft(library, nextDraft);
+    images.deleteOnSuccess([getLastPage(draft).imagePath]);
+    return nextDraft;
+  });
 }
 
 export function saveDraft({ database }: Library, draft: Draft): Promise<void> {

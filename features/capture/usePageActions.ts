@@ -6,11 +6,12 @@ import { hasEditedText, hasEditsSinceLastPage, rebuildText } from "@/domain/sour
 import type { Draft } from "@/domain/source/types";
 import type { Library } from "@/features/library/types";
 import { useLibraryMutation } from "@/features/library/useLibraryMutation";
+import { confirmDiscardEdits } from "@/features/shell/confirmDiscardEdits";
 import { useRootNavigation } from "@/features/shell/useRootNavigation";
 import type { DraftPhoto } from "@/navigation/types";
 import { requestConfirmation } from "@/stores/dialogStore";
 
-import { appendDraftPage, retakeLastPage, rotateLastPage } from "./draftOperations";
+import { appendDraftPage, removeLastPage, retakeLastPage, rotateLastPage } from "./draftOperations";
 import type { DraftForm } from "./useDraftForm";
 import { usePickPhoto } from "./usePickPhoto";
 
@@ -19,6 +20,7 @@ export interface PageActions {
   rotatePage: () => Promise<void>;
   retakePage: () => Promise<void>;
   addNextPage: () => Promise<void>;
+  removePage: () => Promise<void>;
   toggleLineBreaks: () => Promise<void>;
 }
 
@@ -33,12 +35,13 @@ export function usePageActions(
 
   function changeImage(
     library: Library,
-    change: DraftPhoto | { purpose: "rotate" },
+    change: DraftPhoto | { purpose: "rotate" } | { purpose: "remove" },
   ): Promise<Draft> {
     // The result replaces the form's text, so nothing may be typed or autosaved meanwhile.
     Keyboard.dismiss();
     flushAutosave();
     if (change.purpose === "rotate") return rotateLastPage(library, getCurrentDraft());
+    if (change.purpose === "remove") return removeLastPage(library, getCurrentDraft());
     const storePhoto = change.purpose === "retake" ? retakeLastPage : appendDraftPage;
     return storePhoto(library, getCurrentDraft(), change.uri);
   }
@@ -80,6 +83,10 @@ export function usePageActions(
     async rotatePage() {
       if (await confirmReplacement(hasEditsSinceLastPage))
         await imageChange.run({ purpose: "rotate" });
+    },
+    async removePage() {
+      if (hasEditsSinceLastPage(getCurrentDraft()) && !(await confirmDiscardEdits(t))) return;
+      await imageChange.run({ purpose: "remove" });
     },
     async retakePage() {
       if (await confirmReplacement(hasEditsSinceLastPage)) await requestPhoto("retake");

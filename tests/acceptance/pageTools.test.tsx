@@ -85,6 +85,17 @@ test("Add next page saves one source with the joined text, both images and a pag
   });
 });
 
+test("Remove last page takes back its text and image", async () => {
+  const { services } = await openEditor();
+  await pressButton("Add next page");
+  await takePhoto(services, "way.");
+
+  await pressButton("Remove last page");
+
+  expect(await screen.findByDisplayValue(PAGE_TEXT)).toBeOnTheScreen();
+  expect(services.imageStore.files.size).toBe(1);
+});
+
 test("the viewer opens at the image that was tapped", async () => {
   const { services } = await openEditor();
   await pressButton("Add next page");

@@ -1,5 +1,6 @@
 import { getPageImageFileName, getThumbnailFileName } from "@/domain/imageFileNames";
 import { saveBook } from "@/features/book/bookOperations";
+import { appendDraftPage } from "@/features/capture/draftOperations";
 import { saveSource } from "@/features/source/sourceOperations";
 import { removeTag } from "@/features/tag/tagOperations";
 import { writeBackupFile } from "@/tests/support/backupFiles";
@@ -72,7 +73,11 @@ export async function seedDevice({ hasDraft }: { hasDraft: boolean }) {
   const device = new Device();
   const library = await device.startApp();
   await seedRows(library);
-  if (hasDraft) await seedDraft(library, `${SIDEWAYS_PREFIX}Rain came in from the west.`);
+  if (hasDraft) {
+    const draft = await seedDraft(library, "Rain came in from the west.");
+    const photoUri = library.imageStore.createTemporaryFile(`${SIDEWAYS_PREFIX}It stayed a week.`);
+    await appendDraftPage(library, draft, photoUri);
+  }
   await device.stopApp();
 
   advanceClock();

@@ -3,6 +3,7 @@ import {
   createPhotoDraft,
   createTypedDraft,
   discardDraft,
+  removeLastPage,
   retakeLastPage,
   rotateLastPage,
   saveDraft,
@@ -45,6 +46,9 @@ export const DRAFT_OPERATIONS: Record<string, OperationFactory> = {
 
   "rotate the last page": ({ draft }) =>
     draft?.pages[0] && { run: (library) => rotateLastPage(library, draft) },
+
+  "remove the last page": ({ draft }) =>
+    draft?.pages[1] && { run: (library) => removeLastPage(library, draft) },
 
   "autosave the draft": ({ draft, text }) =>
     draft && { run: (library) => saveDraft(library, { ...draft, text }) },
