@@ -1,3 +1,4 @@
+import { isSameRange } from "@/domain/text/isSameRange";
 import type { TextRange } from "@/domain/text/types";
 
 /**
@@ -14,7 +15,7 @@ export function toggleSentence(
   const previous = sentences[tappedIndex - 1];
   const next = sentences[tappedIndex + 1];
 
-  if (tapped.start === selection.start && tapped.end === selection.end) return null;
+  if (isSameRange(tapped, selection)) return null;
   if (previous?.end === selection.end) return { start: selection.start, end: tapped.end };
   if (next?.start === selection.start) return { start: tapped.start, end: selection.end };
   if (next && tapped.start === selection.start) return { start: next.start, end: selection.end };

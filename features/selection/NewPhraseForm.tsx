@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QuoteBlock } from "@/components/shared/QuoteBlock";
+import { isSameRange } from "@/domain/text/isSameRange";
 import type { TextRange } from "@/domain/text/types";
 import { useLibraryMutation } from "@/features/library/useLibraryMutation";
 import { createPhrase } from "@/features/phrase/phraseOperations";
@@ -24,9 +25,7 @@ export function NewPhraseForm({
   const { t } = useTranslation();
   const create = useLibraryMutation(createPhrase, { onSuccess: onSaved });
   const header = <QuoteBlock text={source.text.slice(range.start, range.end)} isPreview />;
-  const existingPhrase = anchoredPhrases.find(
-    ({ start, end }) => start === range.start && end === range.end,
-  );
+  const existingPhrase = anchoredPhrases.find((phrase) => isSameRange(phrase, range));
 
   if (existingPhrase)
     return <PhraseTagsForm phraseIds={[existingPhrase.id]} header={header} onSaved={onSaved} />;

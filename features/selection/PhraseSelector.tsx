@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/primitives/AppText";
 import { QuoteBlock } from "@/components/shared/QuoteBlock";
+import { isSameRange } from "@/domain/text/isSameRange";
 import type { TextRange } from "@/domain/text/types";
 import { useLibraryMutation } from "@/features/library/useLibraryMutation";
 import { reselectPhrase } from "@/features/phrase/phraseOperations";
@@ -12,6 +13,7 @@ import { SourcePhraseList } from "@/features/source/SourcePhraseList";
 import type { SourceContents } from "@/features/source/useSourceContents";
 import { useServices } from "@/provider/ServicesContext";
 import { clearPhraseFilter } from "@/stores/phraseFilterStore";
+import { showErrorToast } from "@/stores/toastStore";
 
 import { NewPhraseForm } from "./NewPhraseForm";
 import { SelectableText } from "./SelectableText";
@@ -43,9 +45,13 @@ export function PhraseSelector({
     // Only a remount clears the native selection, whose handles would float above the sheet.
     setSelectionViewKey(selectionViewKey + 1);
     setSelection(null);
-    if (reselectedPhrase)
+    if (!reselectedPhrase) {
+      setConfirmedRange(range);
+    } else if (anchoredPhrases.some((phrase) => isSameRange(phrase, range))) {
+      showErrorToast(t("sources.select.alreadyPhrase"));
+    } else {
       void reselect.run({ phraseId: reselectedPhrase.id, sourceId: source.id, range });
-    else setConfirmedRange(range);
+    }
   }
 
   function handleSaved(): void {

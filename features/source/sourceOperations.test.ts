@@ -84,6 +84,18 @@ test("editing the text updates what source search matches", async () => {
   expect(results).toHaveLength(1);
 });
 
+test.each([
+  ["A heron.", "imported"],
+  ["A heron. It had stood there since dawn.", "typed"],
+])("saving an imported source with the text %j leaves it %s", async (text, expectedKind) => {
+  const sourceId = await seedSource(library, { kind: "imported", text: "A heron." });
+
+  await saveText(sourceId, text);
+
+  const source = await library.database.runQuery((handle) => getSource(handle, sourceId));
+  expect(source?.kind).toBe(expectedKind);
+});
+
 test("removeSource deletes its phrases and all its images", async () => {
   const sourceId = await seedSource(library, {
     text: "A heron.",

@@ -1,6 +1,6 @@
 import { deleteDraft } from "@/database/queries/drafts";
 import { updateSettings } from "@/database/queries/settings";
-import { deleteSource, insertSources, updateSource } from "@/database/queries/sources";
+import { deleteSource, getSource, insertSources, updateSource } from "@/database/queries/sources";
 import type { Source } from "@/database/types";
 import { getOcrStatus } from "@/domain/source/draftPages";
 import type { CopyrightNotice, Draft, SourceFields } from "@/domain/source/types";
@@ -52,7 +52,13 @@ export function saveSource(
   { sourceId, ...fields }: SourceFields & { sourceId: string },
 ): Promise<SavedSource> {
   return database.runTransaction(async (handle) => {
-    await updateSource(handle, sourceId, { ...sanitizeFields(fields), updatedAt: Date.now() });
+    const changes = sanitizeFields(fields);
+    const source = await getSource(handle, sourceId);
+    // An imported source is deleted with its last phrase. Once the user has written in it, it stays.
+    const isRewrittenImport =
+      source?.kind === "imported" && (changes.text !== source.text || changes.comment !== null);
+    const kind = isRewrittenImport ? "typed" : source?.kind;
+    await updateSource(handle, sourceId, { ...changes, kind, updatedAt: Date.now() });
     return { sourceId, copyrightNotice: await claimCopyrightNotice(handle, fields.bookId) };
   });
 }

@@ -67,6 +67,26 @@ test("selecting a lost phrase again keeps its tags and note", async () => {
   expect(screen.getByText("An old saying.")).toBeOnTheScreen();
 });
 
+test("a lost phrase cannot take the exact range of another phrase", async () => {
+  await renderApp(async (library) => {
+    const sourceId = await seedSource(library, { text: PHRASE_TEXT });
+    await seedPhrase(library, { sourceId, text: PHRASE_TEXT });
+    await seedPhrase(library, {
+      sourceId,
+      text: "Lost words.",
+      start: 0,
+      end: 1,
+      rangeValid: false,
+    });
+  });
+  await pressButton("Lost words.");
+  await pressButton("Select it again");
+
+  await pressButton("Select the whole text");
+
+  expect(await screen.findByText("That passage is already another phrase.")).toBeOnTheScreen();
+});
+
 test("the page number and comment can be edited", async () => {
   await openSourceFromPhrase();
 
