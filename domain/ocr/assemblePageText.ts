@@ -7,6 +7,7 @@ import { measureRows } from "./measureRows";
 import { readPageLabel } from "./readPageLabel";
 import { removeFacingPage } from "./removeFacingPage";
 import { removeFurigana } from "./removeFurigana";
+import { removeSplitDigits } from "./removeSplitDigits";
 import { separateMargins } from "./separateMargins";
 import { splitColumns } from "./splitColumns";
 import { splitSpread } from "./splitSpread";
@@ -23,9 +24,10 @@ export function assemblePageText(page: OcrPage): { text: string; pageLabel: stri
     .map((column) => groupRows(column, layout.lineSize))
     .map((rows) => measureRows(rows, layout.lineSize));
   const marginLines = pages.flatMap(({ header, footer }) => [...footer, ...header]);
+  const labelLines = removeSplitDigits(marginLines, layout.lineSize);
   return {
     text: joinParagraphs(groupParagraphs(columns)),
-    pageLabel: readPageLabel(marginLines.map((line) => line.text)),
+    pageLabel: readPageLabel(labelLines.map((line) => line.text)),
   };
 }
 

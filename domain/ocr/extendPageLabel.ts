@@ -1,6 +1,5 @@
 import { MAX_LENGTH } from "@/domain/limits";
-
-import { formatRomanNumeral, parseRomanNumeral } from "./romanNumerals";
+import { formatRomanNumeral, parseRomanNumeral } from "@/domain/text/romanNumerals";
 
 interface PageRange {
   /** Text before the numbers, such as "Loc " or "p. ". */

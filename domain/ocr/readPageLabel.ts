@@ -1,5 +1,6 @@
+import { parseRomanNumeral } from "@/domain/text/romanNumerals";
+
 import { isDeviceStatus } from "./isDeviceStatus";
-import { parseRomanNumeral } from "./romanNumerals";
 
 const EBOOK_LOCATION = /(?:\b(?:Loc|LOC|Location)\.?|位置 ?(?:No\.?)?):? ?(\d[\d,]{0,8})/;
 /** "Page 83", "p. 83", "83 of 312", "83/312" or "83ページ", with any reading progress after it. */

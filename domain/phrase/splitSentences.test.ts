@@ -101,3 +101,10 @@ describe("for any text", () => {
     fc.assert(property, PARAMETERS);
   });
 });
+
+test("splits Japanese quotations that follow each other on one line", () => {
+  expect(splitSentences("「出たか」「出た」")).toEqual([
+    { start: 0, end: 5 },
+    { start: 5, end: 9 },
+  ]);
+});

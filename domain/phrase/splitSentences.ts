@@ -1,9 +1,13 @@
 import { containsJapanese } from "@/domain/ocr/typography";
+import { getDisplayWidth } from "@/domain/text/getDisplayWidth";
 import type { TextRange } from "@/domain/text/types";
 
-/** A run of terminators with its closing marks and any note reference, or a run of line breaks. */
+/**
+ * A run of terminators with its closing marks and any note reference, a run of line breaks, or the
+ * end of a Japanese quotation that another follows directly.
+ */
 const BOUNDARY_CANDIDATE =
-  /([。｡．]+|[.!?…！？]+[。｡]?(?: \.(?!\w))*)(["'”’»)\]」』）】*_]*(?:[ \u00a0\u202f]»(?!\p{L}))?)(?:\[\d+\]|[⁰¹²³⁴-⁹†]+)*|\n\s*/gu;
+  /([。｡．]+|[.!?…！？]+[。｡]?(?: \.(?!\w))*)(["'”’»)\]」』）】*_]*(?:[ \u00a0\u202f]»(?!\p{L}))?)(?:\[\d+\]|[⁰¹²³⁴-⁹†]+)*|\n\s*|」(?=「)/gu;
 
 /** Abbreviations that a name or a continuation always follows. */
 const TITLE_ABBREVIATION =
@@ -56,7 +60,7 @@ function findBoundaries(text: string): number[] {
     const after = text.slice(end, end + CONTEXT_LENGTH);
     const isBoundary = terminator
       ? isSentenceEnd(before, terminator, closingMarks, after)
-      : isParagraphBreak(before, candidate, after);
+      : candidate === "」" || isParagraphBreak(before, candidate, after);
     if (isBoundary) boundaries.push(end);
   }
   return boundaries;
@@ -100,11 +104,7 @@ function isParagraphBreak(before: string, lineBreaks: string, after: string): bo
 }
 
 function isHardWrapped(line: string, nextLine: string): boolean {
-  const width = measureColumnWidth(line);
-  const minWidth = Math.max(MIN_WRAP_WIDTH, measureColumnWidth(nextLine) * MIN_WRAP_WIDTH_RATIO);
+  const width = getDisplayWidth(line);
+  const minWidth = Math.max(MIN_WRAP_WIDTH, getDisplayWidth(nextLine) * MIN_WRAP_WIDTH_RATIO);
   return width >= minWidth && width <= MAX_WRAP_WIDTH;
-}
-
-function measureColumnWidth(line: string): number {
-  return containsJapanese(line) ? line.length * 2 : line.length;
 }
