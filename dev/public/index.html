@@ -32,6 +32,11 @@
       textarea {
         field-sizing: content;
       }
+      /* A covered screen keeps its layout on a phone, and so its lists keep their position. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -8,17 +8,25 @@ import { AnimatedRow } from "@/components/shared/AnimatedRow";
 import { SearchField } from "@/components/shared/SearchField";
 import { StatusView } from "@/components/shared/StatusView";
 import type { BookWithCount } from "@/database/queries/books";
-import { filterBooks } from "@/domain/book/filterBooks";
 import { useRootNavigation } from "@/features/shell/useRootNavigation";
 import { spacing } from "@/theme";
 
 import { BookRow } from "./BookRow";
 import { UnlinkedSourcesRow } from "./UnlinkedSourcesRow";
+import { useBookFilter } from "./useBookFilter";
 
 export function BookList({ books }: { books: readonly BookWithCount[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const [query, setQuery] = useState("");
+  const matchingBooks = useBookFilter(books, query);
+
+  // An earlier filter would hide a book that was just added.
+  const [previousCount, setPreviousCount] = useState(books.length);
+  if (books.length !== previousCount) {
+    setPreviousCount(books.length);
+    if (books.length > previousCount) setQuery("");
+  }
 
   if (books.length === 0) {
     return (
@@ -39,7 +47,7 @@ export function BookList({ books }: { books: readonly BookWithCount[] }): ReactE
         <SearchField label={t("books.list.filter")} query={query} onChangeQuery={setQuery} />
       </View>
       <FlashList
-        data={filterBooks(books, query)}
+        data={matchingBooks}
         keyExtractor={(book) => book.id}
         ListEmptyComponent={
           <StatusView

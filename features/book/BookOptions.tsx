@@ -6,10 +6,10 @@ import { Button } from "@/components/primitives/Button";
 import { OptionRow } from "@/components/shared/OptionRow";
 import { SearchField } from "@/components/shared/SearchField";
 import { SheetTitle } from "@/components/shared/SheetBody";
-import { filterBooks } from "@/domain/book/filterBooks";
 import { spacing } from "@/theme";
 
 import { BookCover } from "./BookCover";
+import { useBookFilter } from "./useBookFilter";
 import { useSortedBooks } from "./useSortedBooks";
 
 const MIN_BOOK_COUNT_FOR_FILTER = 8;
@@ -24,6 +24,7 @@ export function BookOptions({ bookId, onSelect, onNewBook }: BookOptionsProps): 
   const { t } = useTranslation();
   const books = useSortedBooks().data ?? [];
   const [query, setQuery] = useState("");
+  const matchingBooks = useBookFilter(books, query);
 
   return (
     <>
@@ -32,7 +33,7 @@ export function BookOptions({ bookId, onSelect, onNewBook }: BookOptionsProps): 
         <SearchField label={t("books.list.filter")} query={query} onChangeQuery={setQuery} />
       )}
       <FlatList
-        data={filterBooks(books, query)}
+        data={matchingBooks}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={

@@ -36,12 +36,16 @@ export function BookOverview({
       <View style={styles.identity}>
         <BookCover book={book} width={92} />
         <View style={styles.texts}>
-          <AppText role="heading" variant={titleVariant}>
+          <AppText role="heading" variant={titleVariant} numberOfLines={6}>
             {book.title}
           </AppText>
-          {book.author !== null && <AppText color="textSecondary">{book.author}</AppText>}
+          {book.author !== null && (
+            <AppText color="textSecondary" numberOfLines={2}>
+              {book.author}
+            </AppText>
+          )}
           {book.publisher !== null && (
-            <AppText variant="metadata" color="textTertiary">
+            <AppText variant="metadata" color="textTertiary" numberOfLines={2}>
               {book.publisher}
             </AppText>
           )}

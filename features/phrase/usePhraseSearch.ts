@@ -29,8 +29,12 @@ export function usePhraseSearch(filter: PhraseFilter): UseInfiniteQueryResult<Ph
   const { database } = useLibrary();
   return useInfiniteQuery({
     queryKey: [LIBRARY_QUERY_KEY, "phrases", filter],
-    queryFn: async ({ pageParam }) => {
-      const page = await database.runQuery((handle) => searchPhrases(handle, filter, pageParam));
+    queryFn: async ({ pageParam, signal }) => {
+      const page = await database.runQuery((handle) => {
+        // The user may have typed on while this search waited for the database.
+        if (signal.aborted) throw new Error("A newer filter superseded this search");
+        return searchPhrases(handle, filter, pageParam);
+      });
       return { ...page, filter };
     },
     initialPageParam: null as PhraseCursor | null,

@@ -14,7 +14,10 @@ export interface PhraseSelection {
   setSelectedIds: (phraseIds: readonly string[]) => void;
 }
 
-/** The rows chosen by long-press. A new `filter` clears them, so no hidden row can be deleted. */
+/**
+ * The rows chosen by long-press. A new `filter` or leaving the screen clears them, so that the
+ * selection never holds a row that the list no longer shows.
+ */
 export function usePhraseSelection(filter: PhraseFilter): PhraseSelection {
   const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
   const filterKey = hashKey([filter]);
@@ -32,7 +35,10 @@ export function usePhraseSelection(filter: PhraseFilter): PhraseSelection {
         setSelectedIds([]);
         return true;
       });
-      return () => subscription.remove();
+      return () => {
+        subscription.remove();
+        setSelectedIds([]);
+      };
     }, [isActive]),
   );
 
