@@ -10,7 +10,7 @@ import { Icon } from "@/components/primitives/Icon";
 import { BooksScreen } from "@/screens/BooksScreen";
 import { PhrasesScreen } from "@/screens/PhrasesScreen";
 import { TagsScreen } from "@/screens/TagsScreen";
-import { typography, useColors } from "@/theme";
+import { typography, useThemeColors } from "@/theme";
 
 import type { TabParamList } from "./types";
 
@@ -21,7 +21,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
+  const colors = useThemeColors();
   const insets = useSafeAreaInsets();
 
   function getTabOptions(name: keyof TabParamList): BottomTabNavigationOptions {

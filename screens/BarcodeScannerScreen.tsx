@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { DarkScreen } from "@/components/shared/DarkScreen";
 import { IsbnScanner } from "@/features/bookSearch/IsbnScanner";
-import { CameraGate } from "@/features/capture/CameraGate";
+import { CameraStatusGuard } from "@/features/capture/CameraStatusGuard";
 import { useCameraStatus } from "@/features/capture/useCameraStatus";
 import { CloseHeader } from "@/features/shell/CloseHeader";
 import type { ScreenProps } from "@/navigation/types";
@@ -19,9 +19,9 @@ export function BarcodeScannerScreen({ navigation }: ScreenProps<"BarcodeScanner
   return (
     <DarkScreen>
       <CloseHeader title={t("books.scanner.title")} />
-      <CameraGate camera={camera}>
+      <CameraStatusGuard camera={camera}>
         <IsbnScanner onScan={handleScan} onError={camera.reportFailure} />
-      </CameraGate>
+      </CameraStatusGuard>
     </DarkScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/components/primitives/IconButton";
 import { DarkScreen } from "@/components/shared/DarkScreen";
-import { CameraGate } from "@/features/capture/CameraGate";
+import { CameraStatusGuard } from "@/features/capture/CameraStatusGuard";
 import { useCameraStatus } from "@/features/capture/useCameraStatus";
 import { useCaptureTitle } from "@/features/capture/useCaptureTitle";
 import { Viewfinder } from "@/features/capture/Viewfinder";
@@ -27,9 +27,9 @@ export function CaptureScreen({ route }: ScreenProps<"Capture">): ReactElement {
           />
         )}
       </CloseHeader>
-      <CameraGate camera={camera}>
+      <CameraStatusGuard camera={camera}>
         <Viewfinder request={route.params} isFlashOn={isFlashOn} onError={camera.reportFailure} />
-      </CameraGate>
+      </CameraStatusGuard>
     </DarkScreen>
   );
 }

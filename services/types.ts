@@ -118,8 +118,6 @@ export interface Haptics {
 
 /** Single use: `readBytes` or `BackupStore.openCopy` releases the picker's copy on iOS. */
 export interface PickedFile {
-  /** Often an opaque id on Android, so it does not tell the file's format. */
-  name: string;
   uri: string;
   byteCount: number;
   readBytes(): Promise<Uint8Array>;

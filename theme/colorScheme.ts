@@ -9,7 +9,7 @@ export const COLORS_BY_SCHEME = { light: lightColors, dark: darkColors };
 
 export const ColorSchemeContext = createContext<ColorScheme>("light");
 
-export function useColors(): ThemeColors {
+export function useThemeColors(): ThemeColors {
   return COLORS_BY_SCHEME[use(ColorSchemeContext)];
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import type { TextProps } from "react-native";
 import { Text } from "react-native-paper";
 
-import { typography, useColors, type ColorName, type TextVariant } from "@/theme";
+import { typography, useThemeColors, type ColorName, type TextVariant } from "@/theme";
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,7 +18,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const textAlign = isCentered ? "center" : "left";
   return (
     <Text

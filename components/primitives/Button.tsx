@@ -7,7 +7,7 @@ import {
   size,
   spacing,
   tintColor,
-  useColors,
+  useThemeColors,
   useIsNarrowWindow,
   type ColorName,
 } from "@/theme";
@@ -49,7 +49,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
+  const colors = useThemeColors();
   const isIconHidden = useIsNarrowWindow() && isCompact && variant !== "link";
   const labelColor = LABEL_COLORS[variant];
 

@@ -1,7 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
 
-import { useColors, type ColorName } from "@/theme";
+import { useThemeColors, type ColorName } from "@/theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,6 +13,6 @@ interface IconProps {
 
 /** Decorative: the control around an icon carries the accessibility label. */
 export function Icon({ name, size = 24, color = "textPrimary" }: IconProps): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
 }

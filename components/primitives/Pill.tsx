@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "react-native-paper";
 
-import { radius, size, spacing, typography, useColors, useIsNarrowWindow } from "@/theme";
+import { radius, size, spacing, typography, useThemeColors, useIsNarrowWindow } from "@/theme";
 
 import { ColorDot } from "./ColorDot";
 import { Icon, type IconName } from "./Icon";
@@ -26,7 +26,7 @@ export function Pill({
   icon,
   dotColor,
 }: PillProps): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const isNarrowWindow = useIsNarrowWindow();
   const contentColor = isSelected ? "onPrimary" : "textPrimary";
 

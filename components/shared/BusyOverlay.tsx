@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { LiveText } from "@/components/primitives/LiveText";
-import { createStylesHook, radius, spacing, useColors } from "@/theme";
+import { createStylesHook, radius, spacing, useThemeColors } from "@/theme";
 
 /** Covers its parent and blocks touches during a short operation. */
 export function BusyOverlay({ label }: { label: string }): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <View accessibilityViewIsModal style={styles.overlay}>
       <View style={styles.panel}>

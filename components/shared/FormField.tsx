@@ -10,8 +10,7 @@ interface FormFieldProps<Values extends FieldValues> extends Omit<
   TextFieldProps,
   "ref" | "initialText" | "onChangeText" | "errorMessage"
 > {
-  /** Defaults to the enclosing `FormProvider`. */
-  control?: Control<Values>;
+  control: Control<Values>;
   name: FieldPath<Values>;
   /** Checked on save, because the input's own `maxLength` truncates a paste silently. */
   maxLength: number;

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/components/primitives/Icon";
-import { tintColor, useColors } from "@/theme";
+import { tintColor, useThemeColors } from "@/theme";
 
 interface IconTileProps {
   icon: IconName;
@@ -13,7 +13,7 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, size = 40, color }: IconTileProps): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const iconColor = color ?? colors.primary;
   const shape = { width: size, height: size, borderRadius: size * 0.3 };
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, Text, type StyleProp, type ViewStyle } from "react-native";
 import { Banner } from "react-native-paper";
 
-import { radius, size, spacing, tintColor, typography, useColors } from "@/theme";
+import { radius, size, spacing, tintColor, typography, useThemeColors } from "@/theme";
 
 interface NoticeBannerProps {
   message: string;
@@ -17,7 +17,7 @@ export function NoticeBanner({
   actions = [],
   style,
 }: NoticeBannerProps): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const backgroundColor =
     tone === "warning" ? tintColor(colors.highlight, 0.4) : tintColor(colors.primary, 0.1);
   const bannerActions = actions.map(({ label, onPress }) => ({

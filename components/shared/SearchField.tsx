@@ -5,7 +5,7 @@ import { TextInput, View } from "react-native";
 import { Icon } from "@/components/primitives/Icon";
 import { IconButton } from "@/components/primitives/IconButton";
 import { useTextAttributesKey } from "@/components/primitives/useTextAttributesKey";
-import { createStylesHook, radius, size, spacing, typography, useColors } from "@/theme";
+import { createStylesHook, radius, size, spacing, typography, useThemeColors } from "@/theme";
 
 interface SearchFieldProps {
   label: string;
@@ -29,7 +29,7 @@ function SearchInput({
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
+  const colors = useThemeColors();
   const inputRef = useRef<TextInput>(null);
   const [initialQuery] = useState(query);
 

@@ -1,6 +1,7 @@
-import { ne, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import { listReferencedFileNames } from "@/database/queries/imageReferences";
+import { isPageSource } from "@/database/queries/sources";
 import { books, phrases, sources, tags } from "@/database/schema";
 import type { QueryHandle } from "@/database/types";
 
@@ -28,7 +29,7 @@ export async function countContents(
   const imageCount = storedFileNames.filter((fileName) => referencedFileNames.has(fileName)).length;
   return {
     phraseCount: await handle.$count(phrases),
-    pageCount: await handle.$count(sources, ne(sources.kind, "imported")),
+    pageCount: await handle.$count(sources, isPageSource),
     bookCount: await handle.$count(books),
     tagCount: await handle.$count(tags),
     imageCount,

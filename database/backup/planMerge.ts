@@ -1,5 +1,6 @@
-import { and, gt, ne, sql } from "drizzle-orm";
+import { and, gt, sql } from "drizzle-orm";
 
+import { isPageSource } from "@/database/queries/sources";
 import { isOneOf } from "@/database/queries/sqlHelpers";
 import { books, phrases, phraseTags, sources } from "@/database/schema";
 import type { QueryHandle } from "@/database/types";
@@ -78,7 +79,7 @@ export async function countPlannedRows(
   const isPlanned = isOneOf(sources.id, plan.sources[listName]);
   return {
     phraseCount: plan.phrases[listName].length,
-    pageCount: await backup.$count(sources, and(isPlanned, ne(sources.kind, "imported"))),
+    pageCount: await backup.$count(sources, and(isPlanned, isPageSource)),
     bookCount: plan.books[listName].length,
   };
 }

@@ -11,6 +11,7 @@ export function listExistingPhrases(handle: QueryHandle): Promise<ExistingPhrase
       bookId: sources.bookId,
       text: phrases.text,
       anchorText: phrases.anchorText,
+      pageLabel: sources.pageLabel,
       createdAt: phrases.createdAt,
     })
     .from(phrases)

@@ -12,28 +12,32 @@ export function insertPhraseTags(
   return insertRows(handle, phraseTags, links);
 }
 
-/** Gives every phrase in `phraseIds` every tag in `tagIds`. Existing links stay. */
+/** Gives every phrase in `phraseIds` every tag in `tagIds`. Returns the changed phrases' ids. */
 export async function linkTags(
   handle: QueryHandle,
   phraseIds: readonly string[],
   tagIds: readonly string[],
-): Promise<void> {
+): Promise<string[]> {
   const links = handle
     .select({ phraseId: phrases.id, tagId: tags.id })
     .from(phrases)
     .crossJoin(tags)
     .where(and(isOneOf(phrases.id, phraseIds), isOneOf(tags.id, tagIds)));
-  await handle.insert(phraseTags).select(links).onConflictDoNothing();
+  const rows = await handle.insert(phraseTags).select(links).onConflictDoNothing().returning();
+  return rows.map((row) => row.phraseId);
 }
 
+/** Returns the changed phrases' ids. */
 export async function unlinkTags(
   handle: QueryHandle,
   phraseIds: readonly string[],
   tagIds: readonly string[],
-): Promise<void> {
-  await handle
+): Promise<string[]> {
+  const rows = await handle
     .delete(phraseTags)
-    .where(and(isOneOf(phraseTags.phraseId, phraseIds), isOneOf(phraseTags.tagId, tagIds)));
+    .where(and(isOneOf(phraseTags.phraseId, phraseIds), isOneOf(phraseTags.tagId, tagIds)))
+    .returning();
+  return rows.map((row) => row.phraseId);
 }
 
 /** The tags that every phrase in `phraseIds` has. */

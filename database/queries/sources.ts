@@ -14,15 +14,17 @@ export interface SourceSummary extends Pick<
   Source,
   "id" | "imagePaths" | "pageLabel" | "comment" | "createdAt"
 > {
-  openingText: string;
+  textPrefix: string;
 }
 
-const OPENING_TEXT_LENGTH = 120;
+const TEXT_PREFIX_LENGTH = 120;
 
 /** An imported source holds one highlight, not a page, so page lists and counts omit it. */
+export const isPageSource = ne(sources.kind, "imported");
+
 function isPageOfBook(bookId: string | null): SQL | undefined {
   const isInBook = bookId === null ? isNull(sources.bookId) : eq(sources.bookId, bookId);
-  return and(isInBook, ne(sources.kind, "imported"));
+  return and(isInBook, isPageSource);
 }
 
 export async function insertSources(
@@ -54,7 +56,7 @@ export async function listPages(
       pageLabel: sources.pageLabel,
       comment: sources.comment,
       createdAt: sources.createdAt,
-      openingText: sql<string>`substr(${sources.text}, 1, ${OPENING_TEXT_LENGTH})`,
+      textPrefix: sql<string>`substr(${sources.text}, 1, ${TEXT_PREFIX_LENGTH})`,
     })
     .from(sources)
     .where(isPageOfBook(bookId))

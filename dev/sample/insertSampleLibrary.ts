@@ -11,7 +11,7 @@ import { drawCover } from "@/dev/drawing/drawCover";
 import { drawPage } from "@/dev/drawing/drawPage";
 import { getPageImageFileName, getThumbnailFileName } from "@/domain/imageFileNames";
 import { normalizeTagName } from "@/domain/tag/normalizeTagName";
-import { getLeastUsedColor } from "@/domain/tag/tagColors";
+import { getNewTagColor } from "@/domain/tag/tagColors";
 import type { Services } from "@/services/types";
 
 import type { SampleBook, SampleLibrary, SampleSource } from "./types";
@@ -30,7 +30,7 @@ async function insertTagIfAbsent(
 ): Promise<void> {
   const tags = await listTags(handle);
   if (tags.some((tag) => tag.normalizedName === normalizeTagName(name))) return;
-  const color = getLeastUsedColor(tags.map((tag) => tag.color));
+  const color = getNewTagColor(tags.map((tag) => tag.color));
   await appendTags(handle, [{ id: generateId(), name, color }]);
 }
 

@@ -15,7 +15,6 @@ async function pickFile(): Promise<PickedFile | null> {
   const file = input.files?.[0];
   if (!file) return null;
   return {
-    name: file.name,
     uri: URL.createObjectURL(file),
     byteCount: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),

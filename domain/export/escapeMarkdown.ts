@@ -1,7 +1,7 @@
 // Includes the extensions that note apps enable: tables, strikethrough, #tags, $math$,
 // ==marks== and %%comments%%.
 const INLINE_SYNTAX = /[\\`*_[\]<>|~#$]|&(?=#?\w+;)|=(?==)|%(?=%)/g;
-const BLOCK_MARKER = /^[-+=]/;
+const BLOCK_MARKER = /^([-+=]|:(?=-))/;
 const ORDERED_LIST_MARKER = /^(\d+)([.)])(?=\s|$)/;
 const INDENTATION = /^[ \t]+/;
 const NO_BREAK_SPACE = "\u00A0";

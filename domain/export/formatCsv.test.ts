@@ -78,3 +78,7 @@ test("importing any export gives the same phrases", () => {
     { seed: 5, numRuns: 300 },
   );
 });
+
+test("quotes a cell with a semicolon, at which some spreadsheets split", () => {
+  expect(formatPhrase("a;=1+1")).toContain('"a;=1+1"');
+});

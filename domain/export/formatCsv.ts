@@ -33,5 +33,7 @@ function listCells(book: ExportedBook, phrase: ExportedPhrase): string[] {
 }
 
 function formatRows(rows: string[][]): string {
-  return `${Papa.unparse(rows)}\r\n`;
+  // In some locales a spreadsheet splits at these too, and a formula could follow one.
+  const needsQuotes = (cell: string): boolean => /[;\t]/.test(cell);
+  return `${Papa.unparse(rows, { quotes: needsQuotes })}\r\n`;
 }

@@ -68,9 +68,14 @@ export function inferNumericDateOrder(dateTexts: readonly string[]): NumericDate
   return isDayFirst ? "dayFirst" : "monthFirst";
 }
 
+/** Follows POSIX: 69 to 99 are in the twentieth century. */
+function expandYear(twoDigitYear: number): number {
+  return twoDigitYear + (twoDigitYear >= 69 ? 1900 : 2000);
+}
+
 function createCalendarDate(year = "", month = "", day = ""): CalendarDate {
   return {
-    year: Number(year.length === 2 ? `20${year}` : year),
+    year: year.length === 2 ? expandYear(Number(year)) : Number(year),
     month: Number(month) || MONTH_PATTERNS.findIndex((pattern) => pattern.test(month)) + 1,
     day: Number(day),
   };

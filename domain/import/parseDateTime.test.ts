@@ -64,3 +64,11 @@ test.each([
 ])("inferNumericDateOrder(%j) is %s", (dateTexts, expected) => {
   expect(inferNumericDateOrder(dateTexts)).toBe(expected);
 });
+
+test("a date after the time is not read as a UTC offset", () => {
+  expect(parseDateTime("21:00 2024-03-04")).toEqual(new Date(2024, 2, 4, 21));
+});
+
+test("the two-digit year 99 is 1999", () => {
+  expect(parseDateTime("12/31/99", "monthFirst")?.getFullYear()).toBe(1999);
+});

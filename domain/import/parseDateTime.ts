@@ -10,7 +10,8 @@ const MILLISECONDS_PER_MINUTE = 60_000;
 const TIME = /(\d\d?)(?::|\.(?=\d\d uhr))(\d\d)(?::(\d\d)(\.\d{1,3})?\d*)?(.*)/;
 const BEFORE_NOON = /\d ?a\.? ?m\b|上午|凌晨|早上|午前/;
 const AFTER_NOON = /\d ?p\.? ?m\b|下午|晚上|午後/;
-const UTC_OFFSET = /([+-])(\d\d?):?(\d\d)?/;
+// After a digit, a hyphen belongs to a date that follows the time.
+const UTC_OFFSET = /(?<!\d)([+-])(\d\d?):?(\d\d)?/;
 const UTC_NAME = /\b(z|utc|gmt|greenwich)\b/;
 
 /**

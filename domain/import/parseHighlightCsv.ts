@@ -59,10 +59,7 @@ function splitCells(csvText: string, delimiter: string): Papa.ParseResult<string
   const options = { delimiter, newline: "\n" } as const;
   const result = Papa.parse<string[]>(csvText, options);
   // Many programs never quote a tab-separated cell, so its opening quotation mark is dialogue.
-  const isUnquoted =
-    delimiter === "\t" &&
-    result.errors.some(({ code }) => code === "InvalidQuotes") &&
-    !csvText.includes('""');
+  const isUnquoted = delimiter === "\t" && result.errors.length > 0 && !csvText.includes('""');
   return isUnquoted ? Papa.parse<string[]>(csvText, { ...options, fastMode: true }) : result;
 }
 

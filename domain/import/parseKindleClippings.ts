@@ -1,6 +1,6 @@
+import { formatLocationLabel } from "@/domain/source/formatLocationLabel";
 import { sanitizeText } from "@/domain/text/sanitizeText";
 
-import { formatLocationLabel } from "./formatLocationLabel";
 import { attachNotes } from "./kindle/attachNotes";
 import { findReplacements } from "./kindle/findReplacements";
 import { parseEntry } from "./kindle/parseEntry";

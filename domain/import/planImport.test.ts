@@ -3,7 +3,13 @@ import { planImport } from "./planImport";
 import type { Highlight } from "./types";
 
 const BOOK = { id: "book-1", title: "Salt Roads", author: "Mira Okafor", thumbnailPath: null };
-const PHRASE = { bookId: BOOK.id, text: "The tide.", anchorText: "The tide.", createdAt: 1_000 };
+const PHRASE = {
+  bookId: BOOK.id,
+  text: "The tide.",
+  anchorText: "The tide.",
+  pageLabel: null,
+  createdAt: 1_000,
+};
 const HIGHLIGHT = {
   text: PHRASE.text,
   bookTitle: BOOK.title,
@@ -131,4 +137,14 @@ describe("length limits", () => {
       adjustedEntries: [{ entryNumber: 1, reason }],
     });
   });
+});
+
+test("the library's phrase on page 3 is not a duplicate of the same words on page 90", () => {
+  const plan = createPlan(
+    [{ pageLabel: "90" }, { pageLabel: "3" }],
+    [BOOK],
+    [{ ...PHRASE, pageLabel: "3" }],
+  );
+
+  expect(plan.books[0]?.highlights).toMatchObject([{ pageLabel: "90" }]);
 });

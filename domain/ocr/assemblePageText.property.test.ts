@@ -1,11 +1,11 @@
 import * as fc from "fast-check";
 
 import { MAX_LENGTH } from "@/domain/limits";
+import { BODY_TEXT, createLine, createRotatedPage } from "@/tests/support/ocrLayouts";
 
 import { assemblePageText } from "./assemblePageText";
 import { listBlockTexts } from "./listBlockTexts";
 import { listPageLines } from "./listPageLines";
-import { BODY_TEXT, createLine, createRotatedPage } from "./testFixtures";
 import type { OcrPage } from "./types";
 
 const PARAMETERS = { seed: 4, numRuns: 300 };

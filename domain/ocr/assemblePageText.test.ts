@@ -1,5 +1,11 @@
+import {
+  createBody,
+  createColumn,
+  createLine,
+  createRotatedPage,
+} from "@/tests/support/ocrLayouts";
+
 import { assemblePageText } from "./assemblePageText";
-import { createBody, createColumn, createLine, createRotatedPage } from "./testFixtures";
 
 const PROSE_LINES = [
   createLine("Winter Tides", 250, 140, 15),

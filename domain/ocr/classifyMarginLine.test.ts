@@ -1,5 +1,6 @@
+import { createBody, createLine } from "@/tests/support/ocrLayouts";
+
 import { classifyMarginLine } from "./classifyMarginLine";
-import { createBody, createLine } from "./testFixtures";
 
 const BODY = createBody(3);
 

@@ -36,3 +36,11 @@ test.each([
 ])("returns currentLabel when %s", (_description, currentLabel, nextLabel) => {
   expect(extendPageLabel(currentLabel, nextLabel)).toBe(currentLabel);
 });
+
+test.each([
+  ["83", "i", "83-84"],
+  ["xii", "iv", "xii-xiii"],
+  ["83", "Loc 2851", "83-84"],
+])("after %j, ignores the misread label %j", (currentLabel, nextLabel, expectedLabel) => {
+  expect(extendPageLabel(currentLabel, nextLabel)).toBe(expectedLabel);
+});

@@ -1,4 +1,5 @@
 import { MAX_LENGTH } from "@/domain/limits";
+import { comparePageLabels } from "@/domain/source/comparePageLabels";
 import { formatRomanNumeral, parseRomanNumeral } from "@/domain/text/romanNumerals";
 
 interface PageRange {
@@ -36,10 +37,15 @@ function formatRange(currentLabel: string, nextLabel: string | null): string | n
   return `${current.prefix}${current.firstPage}-${lastPage}${current.suffix}`;
 }
 
+/** A passage runs forward in one numbering, so any other `next` is a recognition error. */
+function canFollow(current: PageRange, next: PageRange): boolean {
+  const isSameNumbering =
+    LOCATION_PREFIX.test(current.prefix) === LOCATION_PREFIX.test(next.prefix);
+  return isSameNumbering && comparePageLabels(current.lastPage, next.lastPage) <= 0;
+}
+
 function chooseLastPage(current: PageRange, next: PageRange | null): string | null {
-  // A number below current.lastPage is a recognition error, because a passage runs forward.
-  const isDescending = next !== null && Number(next.lastPage) < Number(current.lastPage);
-  if (next && !isDescending) return next.lastPage;
+  if (next && canFollow(current, next)) return next.lastPage;
   const isCountable = !LOCATION_PREFIX.test(current.prefix) && !current.suffix.includes("%");
   return isCountable ? incrementPageNumber(current.lastPage) : null;
 }

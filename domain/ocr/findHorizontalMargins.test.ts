@@ -1,5 +1,6 @@
+import { createBody, createLayout, createLine, listTexts } from "@/tests/support/ocrLayouts";
+
 import { findHorizontalMargins } from "./findHorizontalMargins";
-import { createBody, createLayout, createLine, listTexts } from "./testFixtures";
 import type { LayoutLine } from "./types";
 
 function listMarginTexts(extraLines: LayoutLine[], bodyLineCount = 20) {

@@ -1,5 +1,6 @@
+import { BODY_TEXT, createRow } from "@/tests/support/ocrLayouts";
+
 import { findVerseRows } from "./findVerseRows";
-import { BODY_TEXT, createRow } from "./testFixtures";
 
 test("detects verse from capitals in mid-sentence", () => {
   const rows = [

@@ -1,4 +1,4 @@
-import { isJustified, measureSpareSpace } from "./lineWrapping";
+import { isJustified, measureRemainingWidth } from "./lineWrapping";
 import { listPairs, splitWhere } from "./sequences";
 import type { TextRow } from "./types";
 import { endsSentence, startsInLowerCase } from "./typography";
@@ -33,7 +33,7 @@ function listVerseStarts(rows: readonly TextRow[]): TextRow[] {
   // A block quotation wraps at its own margin, which its longest row shows.
   const blockInset = Math.min(...rows.map((row) => row.trailingSpace));
   const breaksEarly = ([row, nextRow]: [TextRow, TextRow]): boolean =>
-    measureSpareSpace(row, nextRow) - blockInset > MIN_SPARE_SPACE;
+    measureRemainingWidth(row, nextRow) - blockInset > MIN_SPARE_SPACE;
   const capitalizedCount = midSentencePairs.filter(([, nextRow]) =>
     /^\P{L}{0,2}\p{Lu}/u.test(nextRow.text),
   ).length;

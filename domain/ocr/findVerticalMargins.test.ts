@@ -1,5 +1,6 @@
+import { createColumn, createLayout, createLine } from "@/tests/support/ocrLayouts";
+
 import { findVerticalMargins } from "./findVerticalMargins";
-import { createColumn, createLayout, createLine } from "./testFixtures";
 
 const BODY = createColumn(["船は夜明け前に岸を離れて沖へ去", "り、港には誰もいなかった。"]);
 

@@ -1,5 +1,6 @@
+import { BODY_TEXT, createRow, listTexts } from "@/tests/support/ocrLayouts";
+
 import { groupParagraphs } from "./groupParagraphs";
-import { BODY_TEXT, createRow, listTexts } from "./testFixtures";
 
 const FULL_SENTENCE = createRow("The ferry left before dawn.");
 

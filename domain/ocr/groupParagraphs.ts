@@ -1,5 +1,5 @@
 import { findVerseRows } from "./findVerseRows";
-import { isJustified, measureSpareSpace } from "./lineWrapping";
+import { isJustified, measureRemainingWidth } from "./lineWrapping";
 import { listPairs, splitWhere } from "./sequences";
 import type { TextRow } from "./types";
 import { endsSentence, startsInLowerCase } from "./typography";
@@ -62,7 +62,7 @@ function isParagraphBreak(rowBreak: RowBreak): boolean {
 }
 
 function followsHeading({ previous, next }: RowBreak): boolean {
-  const unusedWidth = previous.indent + measureSpareSpace(previous, next);
+  const unusedWidth = previous.indent + measureRemainingWidth(previous, next);
   return (
     next.spaceBefore >= HEADING.minSpaceAfter && unusedWidth - next.indent >= HEADING.minUnusedWidth
   );
@@ -85,7 +85,7 @@ function isBreakInMidSentence(rowBreak: RowBreak): boolean {
   const { previous, next, endsShort } = rowBreak;
   // A sentence that fills its row continues after a figure or a spread's gutter.
   const isInterrupted =
-    measureSpareSpace(previous, next) < 0 &&
+    measureRemainingWidth(previous, next) < 0 &&
     next.indent < MIN_INDENT &&
     next.spaceBefore >= MIN_INTERRUPTION_SPACE;
   if (isInterrupted) return false;
@@ -99,6 +99,6 @@ function hasSpace(
 ): boolean {
   return (
     next.spaceBefore >= threshold.minSpaceBefore ||
-    measureSpareSpace(previous, next) >= threshold.minSpareSpace
+    measureRemainingWidth(previous, next) >= threshold.minSpareSpace
   );
 }

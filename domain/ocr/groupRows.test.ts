@@ -1,5 +1,12 @@
+import {
+  BODY_TEXT,
+  createColumn,
+  createLine,
+  LINE_SIZE,
+  listTexts,
+} from "@/tests/support/ocrLayouts";
+
 import { groupRows } from "./groupRows";
-import { BODY_TEXT, createColumn, createLine, LINE_SIZE, listTexts } from "./testFixtures";
 
 test("orders lines from the top", () => {
   const column = createColumn(["first", "second"]).reverse();

@@ -14,7 +14,7 @@ const MIN_JUSTIFIED_FRACTION = 0.7;
  * Returns the line sizes that would be left on `row` after the first word of `nextRow`.
  * A positive value shows that the author ended the row, not the margin.
  */
-export function measureSpareSpace(row: TextRow, nextRow: TextRow): number {
+export function measureRemainingWidth(row: TextRow, nextRow: TextRow): number {
   const firstUnit = FIRST_UNBREAKABLE_UNIT.exec(nextRow.text)?.[0] ?? "";
   const emSize = row.width / estimateTextWidth(row.text);
   return row.trailingSpace - estimateTextWidth(` ${firstUnit}`) * emSize;

@@ -1,5 +1,11 @@
+import {
+  createBody,
+  createColumn,
+  createLine,
+  createRotatedPage,
+} from "@/tests/support/ocrLayouts";
+
 import { listPageLines } from "./listPageLines";
-import { createBody, createColumn, createLine, createRotatedPage } from "./testFixtures";
 
 test("lists the header, each column and the footer in reading order", () => {
   const leftTexts = ["The ferry left the har-", "bour before dawn and", "crossed the sound"];

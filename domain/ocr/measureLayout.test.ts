@@ -1,5 +1,6 @@
+import { createBody, createColumn, createRotatedPage, LINE_SIZE } from "@/tests/support/ocrLayouts";
+
 import { measureLayout } from "./measureLayout";
-import { createBody, createColumn, createRotatedPage, LINE_SIZE } from "./testFixtures";
 
 test("removes skew, so that lines on one margin share their left edge", () => {
   const [firstLine, secondLine] = measureLayout(createRotatedPage(createBody(2), 8))!.lines;

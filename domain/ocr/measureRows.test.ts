@@ -1,5 +1,6 @@
+import { createBody, createColumn, createLine, LINE_SIZE } from "@/tests/support/ocrLayouts";
+
 import { measureRows } from "./measureRows";
-import { createBody, createColumn, createLine, LINE_SIZE } from "./testFixtures";
 import type { LayoutLine } from "./types";
 
 function measureLastRow(lines: LayoutLine[]) {

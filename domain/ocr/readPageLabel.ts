@@ -1,3 +1,4 @@
+import { formatLocationLabel } from "@/domain/source/formatLocationLabel";
 import { parseRomanNumeral } from "@/domain/text/romanNumerals";
 
 import { isDeviceStatus } from "./isDeviceStatus";
@@ -16,7 +17,7 @@ const SECTION_NUMBER =
 export function parseStandaloneLabel(text: string): string | null {
   const normalizedText = text.normalize("NFKC");
   const location = EBOOK_LOCATION.exec(normalizedText)?.[1];
-  if (location) return `Loc ${location.replaceAll(",", "")}`;
+  if (location) return formatLocationLabel(Number(location.replaceAll(",", "")));
   const token = (EXPLICIT_PAGE.exec(normalizedText) ?? ORNAMENTED_TOKEN.exec(normalizedText))?.[1];
   return token && (isArabicPageNumber(token) || isRomanPageNumber(token)) ? token : null;
 }

@@ -1,5 +1,6 @@
+import { createBody, createColumn, createLayout } from "@/tests/support/ocrLayouts";
+
 import { removeFacingPage } from "./removeFacingPage";
-import { createBody, createColumn, createLayout } from "./testFixtures";
 
 const BODY = createBody(8, 400);
 

@@ -1,5 +1,6 @@
+import { createLayout, createLine } from "@/tests/support/ocrLayouts";
+
 import { removeFurigana } from "./removeFurigana";
-import { createLayout, createLine } from "./testFixtures";
 
 const BASE_LINE = createLine("船は夜明け前に岸を離れた。", 100, 200);
 

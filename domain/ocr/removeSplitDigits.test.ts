@@ -1,5 +1,6 @@
+import { createLine } from "@/tests/support/ocrLayouts";
+
 import { removeSplitDigits } from "./removeSplitDigits";
-import { createLine } from "./testFixtures";
 
 test("removes single digits that lie side by side", () => {
   expect(removeSplitDigits([createLine("2", 100, 50), createLine("3", 112, 50)], 20)).toEqual([]);

@@ -1,5 +1,6 @@
+import { createBody, createLayout, createLine } from "@/tests/support/ocrLayouts";
+
 import { separateMargins } from "./separateMargins";
-import { createBody, createLayout, createLine } from "./testFixtures";
 
 const RUNNING_HEAD = createLine("Winter Tides", 250, 140, 15);
 const PAGE_NUMBER = createLine("83", 300, 900, 15);

@@ -1,5 +1,6 @@
+import { createBody, createColumn, createLayout, createLine } from "@/tests/support/ocrLayouts";
+
 import { splitColumns } from "./splitColumns";
-import { createBody, createColumn, createLayout, createLine } from "./testFixtures";
 
 const LEFT_COLUMN = createBody(8, 100);
 const RIGHT_COLUMN = createBody(8, 600);

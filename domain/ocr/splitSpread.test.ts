@@ -1,5 +1,6 @@
+import { createBody, createLayout, createLine } from "@/tests/support/ocrLayouts";
+
 import { splitSpread } from "./splitSpread";
-import { createBody, createLayout, createLine } from "./testFixtures";
 
 const FIRST_PAGE = createBody(5, 100);
 

@@ -6,7 +6,7 @@ function parsePosition(pageLabel: string | null): { section: number; pageNumber:
   const label = (pageLabel ?? "").normalize("NFKC").toLowerCase();
   const romanValue = parseRomanNumeral(/^[a-z]+/.exec(label)?.[0] ?? "");
   if (romanValue) return { section: SECTION_ORDER.frontMatter, pageNumber: romanValue };
-  const digits = /\d+/.exec(label)?.[0];
+  const digits = /\d+/.exec(label.replace(/,(?=\d{3}\b)/g, ""))?.[0];
   if (digits) return { section: SECTION_ORDER.numbered, pageNumber: Number(digits) };
   return { section: SECTION_ORDER.unnumbered, pageNumber: 0 };
 }

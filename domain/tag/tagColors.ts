@@ -13,12 +13,13 @@ export const TAG_COLORS = {
   sand: "#A3835A",
 } as const;
 
-/** The palette colour for a new tag: the one that occurs least in `usedColors`. */
-export function getLeastUsedColor(usedColors: readonly string[]): string {
+/** The colour for the `index`th of some new tags. Those least in `usedColors` come first. */
+export function getNewTagColor(usedColors: readonly string[], index = 0): string {
   function countUses(color: string): number {
     return usedColors.filter((usedColor) => usedColor === color).length;
   }
-  return Object.values(TAG_COLORS).reduce((leastUsed, color) =>
-    countUses(color) < countUses(leastUsed) ? color : leastUsed,
+  const colors = Object.values(TAG_COLORS).sort(
+    (first, second) => countUses(first) - countUses(second),
   );
+  return colors[index % colors.length] ?? TAG_COLORS.slate;
 }

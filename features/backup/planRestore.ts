@@ -1,6 +1,6 @@
 import { planMerge, type MergePlan } from "@/database/backup/planMerge";
 import type { BatchListener, HandlePair } from "@/database/backup/transfer";
-import { isLibraryUntouched } from "@/database/backup/untouchedLibrary";
+import { isLibraryUnmodified } from "@/database/backup/unmodifiedLibrary";
 import { getDraft } from "@/database/queries/drafts";
 import { getSource } from "@/database/queries/sources";
 import type { Draft } from "@/domain/source/types";
@@ -30,7 +30,7 @@ export async function planRestore(
 
   return {
     ...(await planMerge(handles, onBatch)),
-    isReplacement: await isLibraryUntouched(handles.local, DEFAULT_TAG_NAMES),
+    isReplacement: await isLibraryUnmodified(handles.local, DEFAULT_TAG_NAMES),
     addedDraft: isDraftAbsent && localDraft === null ? backupDraft : null,
     skipsDraft: isDraftAbsent && localDraft !== null,
   };

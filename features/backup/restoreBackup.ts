@@ -4,7 +4,7 @@ import { mergeRows } from "@/database/backup/mergeRows";
 import { mergeTags } from "@/database/backup/mergeTags";
 import { countRowsToMerge, listUpdatedFileNames } from "@/database/backup/planMerge";
 import type { BatchListener, HandlePair } from "@/database/backup/transfer";
-import { replaceSettings, replaceTags } from "@/database/backup/untouchedLibrary";
+import { replaceSettings, replaceTags } from "@/database/backup/unmodifiedLibrary";
 import { insertDraft } from "@/database/queries/drafts";
 import { listReferencedFileNames } from "@/database/queries/imageReferences";
 import type { Database, QueryHandle } from "@/database/types";

@@ -46,12 +46,12 @@ interface BookDetailHeaderProps {
 export function BookDetailHeader({ contents, onAddPage }: BookDetailHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const remove = useLibraryMutation(removeBook);
+  const removeMutation = useLibraryMutation(removeBook);
   const bookId = contents.book.id;
 
   async function confirmRemoval(): Promise<void> {
     const sourceHandling = await requestSourceHandling(t, contents);
-    if (sourceHandling) await remove.run({ bookId, sourceHandling });
+    if (sourceHandling) await removeMutation.run({ bookId, sourceHandling });
   }
 
   const menuItems: MenuItem[] = [

@@ -57,7 +57,7 @@ export function BookForm({ initialFields, params }: BookFormProps): ReactElement
     return saveBook(library, { ...fields, bookId, externalId: hit?.externalId });
   }
 
-  const save = useLibraryMutation(saveUnlessDuplicate, {
+  const saveMutation = useLibraryMutation(saveUnlessDuplicate, {
     onSuccess: (savedBookId) => {
       // The user may have left during a slow cover download.
       if (savedBookId === null || !navigation.isFocused()) return;
@@ -73,8 +73,8 @@ export function BookForm({ initialFields, params }: BookFormProps): ReactElement
       submitButton={
         <Button
           label={t("books.form.save")}
-          isLoading={save.isRunning}
-          onPress={handleSubmit(save.run)}
+          isLoading={saveMutation.isRunning}
+          onPress={handleSubmit(saveMutation.run)}
         />
       }
     >

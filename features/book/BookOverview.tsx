@@ -25,7 +25,7 @@ export function BookOverview({
 }): ReactElement {
   const { t } = useTranslation();
   const [isEditingComment, setIsEditingComment] = useState(false);
-  const saveComment = useLibraryMutation(saveBookComment, {
+  const saveCommentMutation = useLibraryMutation(saveBookComment, {
     onSuccess: () => setIsEditingComment(false),
   });
   const titleVariant =
@@ -69,7 +69,7 @@ export function BookOverview({
           initialText={book.comment ?? ""}
           placeholder={t("books.detail.commentPlaceholder")}
           maxLength={MAX_LENGTH.comment}
-          onSave={(comment) => saveComment.run({ bookId: book.id, comment })}
+          onSave={(comment) => saveCommentMutation.run({ bookId: book.id, comment })}
         />
       </FormSheet>
     </View>

@@ -28,7 +28,7 @@ function PageCard({ page }: { page: SourceSummary }): ReactElement {
           {formatDate(t, page.createdAt, "short")}
         </AppText>
         <AppText variant="metadata" color="textTertiary" numberOfLines={1}>
-          {page.comment ?? page.openingText}
+          {page.comment ?? page.textPrefix}
         </AppText>
       </View>
     </Card>

@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/primitives/Button";
 import { usePickPhoto } from "@/features/capture/usePickPhoto";
 import { useRootNavigation } from "@/features/shell/useRootNavigation";
+import { useServices } from "@/provider/ServicesContext";
 import { spacing } from "@/theme";
 
 import { BookCover } from "./BookCover";
@@ -22,6 +23,13 @@ export function CoverField({ title, cover, onChange }: CoverFieldProps): ReactEl
   const pickPhoto = usePickPhoto();
   const thumbnailPath = cover.kind === "stored" ? cover.fileName : null;
   const thumbnailUrl = "uri" in cover ? cover.uri : undefined;
+
+  // The cached original may contain GPS coordinates, and only this form needs it.
+  const { imageStore } = useServices();
+  const photoUri = cover.kind === "photo" ? cover.uri : null;
+  useEffect(() => {
+    if (photoUri) return () => void imageStore.deleteTemporaryFile(photoUri);
+  }, [imageStore, photoUri]);
 
   async function handlePick(): Promise<void> {
     const uri = await pickPhoto();

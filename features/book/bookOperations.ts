@@ -74,7 +74,6 @@ export async function saveBook(
         : insertBooks(handle, [{ ...values, id, externalId, createdAt: values.updatedAt }]),
     );
   });
-  if (cover.kind === "photo") await library.imageStore.deleteTemporaryFile(cover.uri);
   return id;
 }
 
@@ -87,7 +86,9 @@ export async function findMatchingBook(
   const books = await database.runQuery(listBooks);
   return (
     books.find(
-      (book) => book.externalId === candidate.externalId || getBookMatchKey(book) === matchKey,
+      (book) =>
+        (book.externalId !== null && book.externalId === candidate.externalId) ||
+        getBookMatchKey(book) === matchKey,
     ) ?? null
   );
 }

@@ -41,7 +41,7 @@ export function BookSearchView({
     openChosenBook(existingBook.id);
   }
 
-  const choose = useLibraryMutation(openHit, {
+  const chooseMutation = useLibraryMutation(openHit, {
     errorMessage: t("common.loadError.title"),
     refreshesQueries: false,
   });
@@ -65,7 +65,7 @@ export function BookSearchView({
           trailing={scanButton}
         />
       </View>
-      <BookSearchResults search={search} onChoose={choose.run} />
+      <BookSearchResults search={search} onChoose={chooseMutation.run} />
       <BottomBar>
         <Button
           variant={search.status === "offline" ? "primary" : "secondary"}

@@ -38,7 +38,7 @@ export function AddSourceSheet({ isVisible, bookId, onClose }: AddSourceSheetPro
     navigation.navigate("SourceEditor", {});
   }
 
-  const storePhoto = useLibraryMutation(createPhotoDraft, {
+  const storePhotoMutation = useLibraryMutation(createPhotoDraft, {
     onSuccess: openEditor,
     errorMessage: t("capture.photoError"),
     refreshesQueries: false,
@@ -54,14 +54,14 @@ export function AddSourceSheet({ isVisible, bookId, onClose }: AddSourceSheetPro
       navigation.navigate("Capture", { purpose: "newSource", bookId });
     } else if (kind === "photo") {
       const photoUri = await pickPhoto();
-      if (photoUri) await storePhoto.run({ kind, photoUri, bookId });
+      if (photoUri) await storePhotoMutation.run({ kind, photoUri, bookId });
     } else {
       await createTypedDraft(library, { bookId });
       openEditor();
     }
   }
 
-  const start = useLibraryMutation(startSource, { refreshesQueries: false });
+  const startMutation = useLibraryMutation(startSource, { refreshesQueries: false });
 
   return (
     <>
@@ -75,12 +75,12 @@ export function AddSourceSheet({ isVisible, bookId, onClose }: AddSourceSheetPro
               leading={<IconTile icon={KIND_ICONS[kind]} size={48} />}
               hasChevron={false}
               hasDivider={false}
-              onPress={() => start.run(kind)}
+              onPress={() => startMutation.run(kind)}
             />
           ))}
         </SheetBody>
       </Sheet>
-      {storePhoto.isRunning && (
+      {storePhotoMutation.isRunning && (
         <Overlay>
           <BusyOverlay label={t("capture.processing")} />
         </Overlay>

@@ -33,7 +33,7 @@ export function DraftEditor({ initialDraft, params }: DraftEditorProps): ReactEl
   const draftForm = useDraftForm(initialDraft);
   const { form, draft, revision, isRecognizing, getCurrentDraft } = draftForm;
   const pageActions = usePageActions(draftForm, params.capturedPhoto);
-  const discard = useLibraryMutation(discardDraft, { refreshesQueries: false });
+  const discardMutation = useLibraryMutation(discardDraft, { refreshesQueries: false });
 
   async function confirmDiscard(): Promise<boolean> {
     const isConfirmed =
@@ -44,19 +44,19 @@ export function DraftEditor({ initialDraft, params }: DraftEditorProps): ReactEl
         confirmLabel: t("common.discard"),
         dismissLabel: t("common.keepEditing"),
       }));
-    if (isConfirmed) await discard.run(getCurrentDraft());
+    if (isConfirmed) await discardMutation.run(getCurrentDraft());
     return isConfirmed;
   }
 
   const { allowLeave } = useLeaveConfirmation(true, confirmDiscard);
-  const save = useLibraryMutation(createSourceFromDraft, {
+  const saveMutation = useLibraryMutation(createSourceFromDraft, {
     onSuccess: (savedSource) => {
       haptics.playFeedback("success");
       allowLeave();
       navigation.replace("SelectPhrases", savedSource);
     },
   });
-  const handleSave = form.handleSubmit(() => save.run(getCurrentDraft()));
+  const handleSave = form.handleSubmit(() => saveMutation.run(getCurrentDraft()));
   const hasImage = draft.pages.length > 0;
 
   return (
@@ -66,7 +66,7 @@ export function DraftEditor({ initialDraft, params }: DraftEditorProps): ReactEl
           <Button
             label={t("sources.form.save")}
             isDisabled={isRecognizing}
-            isLoading={save.isRunning}
+            isLoading={saveMutation.isRunning}
             onPress={handleSave}
           />
         }

@@ -6,7 +6,7 @@ import { LiveText } from "@/components/primitives/LiveText";
 import { Pill } from "@/components/primitives/Pill";
 import { NoticeBanner } from "@/components/shared/NoticeBanner";
 import { PageImageStrip } from "@/features/source/PageImageStrip";
-import { spacing, useColors } from "@/theme";
+import { spacing, useThemeColors } from "@/theme";
 
 import type { DraftForm } from "./useDraftForm";
 import type { PageActions } from "./usePageActions";
@@ -21,7 +21,7 @@ export function PageTools({
   actions,
 }: PageToolsProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
+  const colors = useThemeColors();
   const lastStatus = draft.pages.at(-1)?.ocrStatus;
 
   return (

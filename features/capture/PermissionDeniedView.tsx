@@ -5,6 +5,7 @@ import { Button } from "@/components/primitives/Button";
 import { StatusView } from "@/components/shared/StatusView";
 import { useRootNavigation } from "@/features/shell/useRootNavigation";
 import { useServices } from "@/provider/ServicesContext";
+import { showErrorToast } from "@/stores/toastStore";
 
 const PERMISSION_ICONS = { camera: "camera-outline", photos: "images-outline" } as const;
 
@@ -22,7 +23,12 @@ export function PermissionDeniedView({
       title={t(`capture.denied.${permission}.title`)}
       message={t(`capture.denied.${permission}.message`)}
     >
-      <Button label={t("common.openSettings")} onPress={() => services.openSystemSettings()} />
+      <Button
+        label={t("common.openSettings")}
+        onPress={() =>
+          services.openSystemSettings().catch(() => showErrorToast(t("common.actionFailed")))
+        }
+      />
       <Button variant="text" label={t("common.notNow")} onPress={navigation.goBack} />
     </StatusView>
   );

@@ -33,7 +33,9 @@ export function Viewfinder({ request, isFlashOn, onError }: ViewfinderProps): Re
   async function capturePhoto(library: Library, camera: CameraHandle): Promise<void> {
     haptics.playFeedback("impact");
     const uri = await camera.takePhoto();
-    if (request.purpose === "newSource") {
+    if (!navigation.isFocused()) {
+      await library.imageStore.deleteTemporaryFile(uri);
+    } else if (request.purpose === "newSource") {
       await createPhotoDraft(library, { kind: "camera", photoUri: uri, bookId: request.bookId });
       // If the user closed the camera meanwhile, the draft waits for Resume.
       if (navigation.isFocused()) navigation.replace("SourceEditor", {});
@@ -44,13 +46,13 @@ export function Viewfinder({ request, isFlashOn, onError }: ViewfinderProps): Re
     }
   }
 
-  const capture = useLibraryMutation(capturePhoto, {
+  const captureMutation = useLibraryMutation(capturePhoto, {
     errorMessage: t("capture.camera.shotError"),
     refreshesQueries: false,
   });
 
   function handleShutter(): void {
-    if (cameraRef.current) void capture.run(cameraRef.current);
+    if (cameraRef.current) void captureMutation.run(cameraRef.current);
   }
 
   return (
@@ -63,18 +65,20 @@ export function Viewfinder({ request, isFlashOn, onError }: ViewfinderProps): Re
           onError={onError}
           style={styles.preview}
         />
-        {capture.isRunning && <BusyOverlay label={t("capture.processing")} />}
+        {captureMutation.isRunning && <BusyOverlay label={t("capture.processing")} />}
       </View>
       <AppText variant="smallBody" isCentered style={styles.hint}>
         {t(`capture.camera.hints.${request.purpose}`)}
       </AppText>
       <Touchable
         aria-label={t("capture.camera.shutter")}
-        disabled={!isReady || capture.isRunning}
+        disabled={!isReady || captureMutation.isRunning}
         onPress={handleShutter}
         style={styles.shutter}
       >
-        <View style={[styles.shutterCore, (!isReady || capture.isRunning) && styles.inactive]} />
+        <View
+          style={[styles.shutterCore, (!isReady || captureMutation.isRunning) && styles.inactive]}
+        />
       </Touchable>
       <BottomInset />
     </>

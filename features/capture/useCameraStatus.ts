@@ -15,16 +15,16 @@ export function useCameraStatus(): CameraStatus {
   const [state, setState] = useState<CameraStatus["state"]>("requesting");
 
   useEffect(() => {
-    function applyAnswer(answer: Promise<boolean>): void {
-      answer.then(
+    function applyPermissionResult(result: Promise<boolean>): void {
+      result.then(
         (isGranted) => setState(isGranted ? "available" : "denied"),
         () => setState("failed"),
       );
     }
-    applyAnswer(cameraPermission.requestAccess());
+    applyPermissionResult(cameraPermission.requestAccess());
     // The user may come back from the system settings with access turned on.
     const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") applyAnswer(cameraPermission.isGranted());
+      if (appState === "active") applyPermissionResult(cameraPermission.isGranted());
     });
     return () => subscription.remove();
   }, [cameraPermission]);

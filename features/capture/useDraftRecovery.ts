@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getDraft } from "@/database/queries/drafts";
+import { getOcrStatus } from "@/domain/source/draftPages";
 import type { Library } from "@/features/library/types";
 import { useLibraryMutation } from "@/features/library/useLibraryMutation";
 import { useRootNavigation } from "@/features/shell/useRootNavigation";
@@ -13,8 +14,9 @@ import { resolveStoredDraft } from "./resolveStoredDraft";
 /** Whether the photo was meant as a retake is lost with the activity. Appending loses nothing. */
 async function storePendingPhoto(library: Library, photoUri: string): Promise<void> {
   const draft = await library.database.runQuery(getDraft);
-  if (draft) await appendDraftPage(library, draft, photoUri);
-  else await createPhotoDraft(library, { kind: "photo", photoUri });
+  if (!draft) await createPhotoDraft(library, { kind: "photo", photoUri });
+  // A draft cannot ask for a photo while a page is pending, so that one was picked for a cover.
+  else if (getOcrStatus(draft) !== "pending") await appendDraftPage(library, draft, photoUri);
 }
 
 /** At start-up, brings back the page that the user was adding when the app was killed. */
@@ -31,8 +33,10 @@ export function useDraftRecovery(): void {
     }
   }
 
-  const recovery = useLibraryMutation<void, void>(recoverDraft, { refreshesQueries: false });
-  const startRecovery = useEffectEvent(() => recovery.run());
+  const recoveryMutation = useLibraryMutation<void, void>(recoverDraft, {
+    refreshesQueries: false,
+  });
+  const startRecovery = useEffectEvent(() => recoveryMutation.run());
   useEffect(() => {
     void startRecovery();
   }, []);

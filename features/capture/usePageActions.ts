@@ -46,7 +46,7 @@ export function usePageActions(
     return storePhoto(library, getCurrentDraft(), change.uri);
   }
 
-  const imageChange = useLibraryMutation(changeImage, {
+  const imageChangeMutation = useLibraryMutation(changeImage, {
     onSuccess: replaceDraft,
     errorMessage: t("capture.photoError"),
     refreshesQueries: false,
@@ -54,7 +54,7 @@ export function usePageActions(
 
   const storeCapturedPhoto = useEffectEvent((photo: DraftPhoto) => {
     navigation.setParams({ capturedPhoto: undefined });
-    void imageChange.run(photo);
+    void imageChangeMutation.run(photo);
   });
   useEffect(() => {
     if (capturedPhoto) storeCapturedPhoto(capturedPhoto);
@@ -64,7 +64,7 @@ export function usePageActions(
   async function requestPhoto(purpose: DraftPhoto["purpose"]): Promise<void> {
     if (draft.kind === "camera") return navigation.navigate("Capture", { purpose });
     const uri = await pickPhoto();
-    if (uri) await imageChange.run({ purpose, uri });
+    if (uri) await imageChangeMutation.run({ purpose, uri });
   }
 
   async function confirmReplacement(hasEdits: (draft: Draft) => boolean): Promise<boolean> {
@@ -78,15 +78,15 @@ export function usePageActions(
   }
 
   return {
-    isStoringImage: imageChange.isRunning,
+    isStoringImage: imageChangeMutation.isRunning,
     addNextPage: () => requestPhoto("nextPage"),
     async rotatePage() {
       if (await confirmReplacement(hasEditsSinceLastPage))
-        await imageChange.run({ purpose: "rotate" });
+        await imageChangeMutation.run({ purpose: "rotate" });
     },
     async removePage() {
       if (hasEditsSinceLastPage(getCurrentDraft()) && !(await confirmDiscardEdits(t))) return;
-      await imageChange.run({ purpose: "remove" });
+      await imageChangeMutation.run({ purpose: "remove" });
     },
     async retakePage() {
       if (await confirmReplacement(hasEditsSinceLastPage)) await requestPhoto("retake");

@@ -1,11 +1,11 @@
-export type ImportFileProblem = "tooLarge" | "notUtf8" | "unknownFormat" | "noEntries";
+export type ImportFileReason = "tooLarge" | "notUtf8" | "unknownFormat" | "noEntries";
 
 /** The picked file as a whole cannot be imported. */
 export class ImportFileError extends Error {
-  readonly problem: ImportFileProblem;
+  readonly reason: ImportFileReason;
 
-  constructor(problem: ImportFileProblem) {
-    super(`The file cannot be imported: problem=${problem}`);
-    this.problem = problem;
+  constructor(reason: ImportFileReason) {
+    super(`The file cannot be imported: reason=${reason}`);
+    this.reason = reason;
   }
 }

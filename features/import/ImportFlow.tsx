@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/primitives/Button";
 import { ProgressView } from "@/components/shared/ProgressView";
+import { RetryView } from "@/components/shared/RetryView";
 import { StatusView } from "@/components/shared/StatusView";
 
 import { ImportExplanation } from "./ImportExplanation";
@@ -32,8 +33,8 @@ export function ImportFlow(): ReactElement {
       return (
         <StatusView
           graphic="alert-circle-outline"
-          title={t(`import.failure.${state.problem}.title`)}
-          message={t(`import.failure.${state.problem}.message`, {
+          title={t(`import.failure.${state.reason}.title`)}
+          message={t(`import.failure.${state.reason}.message`, {
             maxMegabytes: MAX_FILE_MEGABYTES,
           })}
         >
@@ -50,15 +51,13 @@ export function ImportFlow(): ReactElement {
       );
     case "writeFailure":
       return (
-        <StatusView
-          graphic="alert-circle-outline"
+        <RetryView
           title={t("import.failure.writeFailed.title")}
           message={t(
             state.isStorageFull ? "common.storageFull" : "import.failure.writeFailed.message",
           )}
-        >
-          <Button label={t("common.retry")} onPress={() => startImport(state.plan)} />
-        </StatusView>
+          onRetry={() => startImport(state.plan)}
+        />
       );
     case "result":
       return <ImportResult phraseCount={state.phraseCount} />;

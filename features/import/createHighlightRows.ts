@@ -1,6 +1,6 @@
 import type { NewPhrase } from "@/database/queries/phrases";
 import type { NewSource } from "@/database/queries/sources";
-import { extractOpening } from "@/domain/import/extractOpening";
+import { extractPrefix } from "@/domain/import/extractPrefix";
 import type { Highlight } from "@/domain/import/types";
 import { normalizeTagName } from "@/domain/tag/normalizeTagName";
 
@@ -27,7 +27,7 @@ export function createHighlightRows(
 ): HighlightRows {
   const sourceId = generateId();
   const phraseId = generateId();
-  const phraseText = extractOpening(text);
+  const phraseText = extractPrefix(text);
   const timestamps = { createdAt: createdAt?.getTime() ?? importedAt, updatedAt: importedAt };
   const tagIds = new Set(
     tagNames.flatMap((name) => tagIdsByName.get(normalizeTagName(name)) ?? []),

@@ -6,7 +6,7 @@ import { appendTags, listTags } from "@/database/queries/tags";
 import type { QueryHandle } from "@/database/types";
 import type { ImportPlan, PlannedBook, TargetBook } from "@/domain/import/plan/types";
 import { splitIntoBatches } from "@/domain/splitIntoBatches";
-import { TAG_COLORS } from "@/domain/tag/tagColors";
+import { getNewTagColor } from "@/domain/tag/tagColors";
 import type { Library } from "@/features/library/types";
 import type { ReportProgress } from "@/features/task/taskControl";
 
@@ -80,12 +80,11 @@ async function insertNewTags(
   names: readonly string[],
   { generateId }: RowContext,
 ): Promise<Map<string, string>> {
-  const palette = Object.values(TAG_COLORS);
-  const existingCount = (await listTags(handle)).length;
+  const usedColors = (await listTags(handle)).map((tag) => tag.color);
   const newTags = names.map((name, index) => ({
     id: generateId(),
     name,
-    color: palette[(existingCount + index) % palette.length] ?? TAG_COLORS.slate,
+    color: getNewTagColor(usedColors, index),
   }));
   await appendTags(handle, newTags);
   return new Map((await listTags(handle)).map((tag) => [tag.normalizedName, tag.id]));

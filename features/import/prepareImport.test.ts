@@ -11,7 +11,7 @@ test("refuses a file over 50 MB without reading it", async () => {
 
   const plan = prepareImport(await createTestLibrary(), file, ignoreProgress);
 
-  await expect(plan).rejects.toMatchObject({ problem: "tooLarge" });
+  await expect(plan).rejects.toMatchObject({ reason: "tooLarge" });
   expect(file.readBytes).not.toHaveBeenCalled();
 });
 
@@ -20,7 +20,7 @@ test("refuses a file over 50 MB whose size the picker did not know", async () =>
 
   const plan = prepareImport(await createTestLibrary(), file, ignoreProgress);
 
-  await expect(plan).rejects.toMatchObject({ problem: "tooLarge" });
+  await expect(plan).rejects.toMatchObject({ reason: "tooLarge" });
 });
 
 test.each([
@@ -31,8 +31,8 @@ test.each([
   ["a CSV without a Highlight column", "unknownFormat", "Title,Author\nSalt Roads,Mira Okafor"],
   ["a header without rows", "noEntries", "Highlight,Title\n"],
   ["an empty file", "noEntries", ""],
-])("refuses %s as %s", async (_, problem, content) => {
+])("refuses %s as %s", async (_, reason, content) => {
   const plan = prepareImport(await createTestLibrary(), createMemoryFile(content), ignoreProgress);
 
-  await expect(plan).rejects.toMatchObject({ problem });
+  await expect(plan).rejects.toMatchObject({ reason });
 });

@@ -7,13 +7,13 @@ import { TaskCancelledError } from "@/features/task/taskControl";
 import { useLongTask } from "@/features/task/useLongTask";
 import { useServices } from "@/provider/ServicesContext";
 
-import { ImportFileError, type ImportFileProblem } from "./ImportFileError";
+import { ImportFileError, type ImportFileReason } from "./ImportFileError";
 import { importHighlights } from "./importHighlights";
 import { prepareImport } from "./prepareImport";
 
 type ImportState =
   | { step: "explanation" }
-  | { step: "readFailure"; problem: ImportFileProblem | "readFailed" }
+  | { step: "readFailure"; reason: ImportFileReason | "readFailed" }
   | { step: "preview"; plan: ImportPlan }
   | { step: "writeFailure"; plan: ImportPlan; isStorageFull: boolean }
   | { step: "result"; phraseCount: number };
@@ -43,8 +43,8 @@ export function useImportFlow(): ImportFlowControls {
     if (outcome.status === "succeeded") setState({ step: "preview", plan: outcome.result });
     if (outcome.status === "failed") {
       const { error } = outcome;
-      const problem = error instanceof ImportFileError ? error.problem : "readFailed";
-      setState({ step: "readFailure", problem });
+      const reason = error instanceof ImportFileError ? error.reason : "readFailed";
+      setState({ step: "readFailure", reason });
     }
   }
 

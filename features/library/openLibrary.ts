@@ -37,7 +37,7 @@ export async function openLibrary(
     const library = { database, generateId, imageProcessor, imageStore, textRecognizer };
     await seedDefaults(library, defaultTagNames);
 
-    // Beside a new database, images are the remains of a lost one, not orphans.
+    // A database that was just created refers to nothing, so it is no evidence of orphans.
     // A failed sweep must not lock the user out; it runs again at the next start.
     if (previousVersion > 0) await deleteOrphanImages(library).catch(() => undefined);
     return library;

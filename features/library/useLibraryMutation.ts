@@ -46,7 +46,7 @@ export function useLibraryMutation<Input, Result>(
     },
   });
 
-  async function runOnce(input: Input): Promise<void> {
+  async function runUnlessPending(input: Input): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     try {
@@ -57,5 +57,5 @@ export function useLibraryMutation<Input, Result>(
     }
   }
 
-  return { run: runOnce, isRunning: mutation.isPending };
+  return { run: runUnlessPending, isRunning: mutation.isPending };
 }

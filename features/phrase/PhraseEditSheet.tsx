@@ -22,8 +22,8 @@ interface PhraseEditSheetProps {
 
 export function PhraseEditSheet({ phrase, field, onClose }: PhraseEditSheetProps): ReactElement {
   const { t } = useTranslation();
-  const saveText = useLibraryMutation(savePhraseText, { onSuccess: onClose });
-  const saveNote = useLibraryMutation(savePhraseNote, { onSuccess: onClose });
+  const saveTextMutation = useLibraryMutation(savePhraseText, { onSuccess: onClose });
+  const saveNoteMutation = useLibraryMutation(savePhraseNote, { onSuccess: onClose });
 
   return (
     <FormSheet isVisible={field !== null} onDismiss={onClose}>
@@ -42,7 +42,7 @@ export function PhraseEditSheet({ phrase, field, onClose }: PhraseEditSheetProps
           requiredMessage={t("phrases.detail.textRequired")}
           hint={t("phrases.detail.textHint")}
           textVariant="reading"
-          onSave={(text) => saveText.run({ phraseId: phrase.id, text })}
+          onSave={(text) => saveTextMutation.run({ phraseId: phrase.id, text })}
         />
       )}
       {field === "note" && (
@@ -51,7 +51,7 @@ export function PhraseEditSheet({ phrase, field, onClose }: PhraseEditSheetProps
           initialText={phrase.note ?? ""}
           maxLength={MAX_LENGTH.note}
           placeholder={t("phrases.detail.notePlaceholder")}
-          onSave={(note) => saveNote.run({ phraseId: phrase.id, note })}
+          onSave={(note) => saveNoteMutation.run({ phraseId: phrase.id, note })}
         />
       )}
     </FormSheet>

@@ -20,7 +20,7 @@ export function PhraseTagsForm({ phraseIds, header, onSaved }: PhraseTagsFormPro
   const tagIdsQuery = useLibraryQuery(["sharedTagIds", phraseIds], (handle) =>
     listSharedTagIds(handle, phraseIds),
   );
-  const save = useLibraryMutation(savePhraseTags, { onSuccess: onSaved });
+  const saveMutation = useLibraryMutation(savePhraseTags, { onSuccess: onSaved });
 
   return (
     <QueryView query={tagIdsQuery} skeleton={null}>
@@ -29,8 +29,8 @@ export function PhraseTagsForm({ phraseIds, header, onSaved }: PhraseTagsFormPro
           header={header}
           initialTagIds={sharedTagIds}
           saveLabel={t("phrases.actions.saveTags")}
-          isSaving={save.isRunning}
-          onSave={(tagIds) => save.run({ phraseIds, tagIds })}
+          isSaving={saveMutation.isRunning}
+          onSave={(tagIds) => saveMutation.run({ phraseIds, tagIds })}
         />
       )}
     </QueryView>

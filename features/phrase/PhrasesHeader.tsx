@@ -6,11 +6,11 @@ import { IconButton } from "@/components/primitives/IconButton";
 import { TabHeader } from "@/components/shared/TabHeader";
 import { SettingsButton } from "@/features/settings/SettingsButton";
 import { useRootNavigation } from "@/features/shell/useRootNavigation";
-import { useColors } from "@/theme";
+import { useThemeColors } from "@/theme";
 
 export function PhrasesHeader(): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
+  const colors = useThemeColors();
   const navigation = useRootNavigation();
   const wordmark = (
     <>

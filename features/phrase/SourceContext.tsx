@@ -58,5 +58,4 @@ export function SourceContext({ text, range }: SourceContextProps): ReactElement
 
 const styles = StyleSheet.create({
   viewport: { flexGrow: 1, minHeight: MIN_VISIBLE_LINE_COUNT * typography.reading.lineHeight },
-  measurer: { position: "absolute", left: 0, right: 0, opacity: 0 },
 });

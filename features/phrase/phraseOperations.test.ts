@@ -1,6 +1,7 @@
 import { listPhraseItems } from "@/database/queries/phraseItems";
 import { searchPhrases } from "@/database/queries/searchPhrases";
 import { getSource } from "@/database/queries/sources";
+import { phrases } from "@/database/schema";
 import { createTestLibrary, type TestLibrary } from "@/tests/support/createTestLibrary";
 import { getTagId, seedPhrase, seedSource } from "@/tests/support/seedLibrary";
 
@@ -65,6 +66,23 @@ test("tagging several phrases removes a shared tag but keeps one that only some 
   await savePhraseTags(library, { phraseIds: [firstId, secondId], tagIds: [] });
 
   expect([await getTagNames(firstId), await getTagNames(secondId)]).toEqual([["Tech/Modern"], []]);
+});
+
+test("saving the same tags leaves updatedAt alone", async () => {
+  const phraseId = await seedPhrase(library, {
+    text: "tide",
+    tagNames: ["Life/Values"],
+    updatedAt: 5,
+  });
+
+  await savePhraseTags(library, {
+    phraseIds: [phraseId],
+    tagIds: [await getTagId(library, "Life/Values")],
+  });
+
+  expect(await library.database.runQuery((handle) => handle.select().from(phrases))).toMatchObject([
+    { updatedAt: 5 },
+  ]);
 });
 
 test("savePhraseText makes the new text searchable", async () => {

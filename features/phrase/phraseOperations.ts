@@ -78,9 +78,10 @@ export function savePhraseTags(
   return database.runTransaction(async (handle) => {
     const sharedTagIds = await listSharedTagIds(handle, phraseIds);
     const removedTagIds = sharedTagIds.filter((tagId) => !tagIds.includes(tagId));
-    await unlinkTags(handle, phraseIds, removedTagIds);
-    await linkTags(handle, phraseIds, tagIds);
-    await updatePhrases(handle, phraseIds, { updatedAt: Date.now() });
+    const unlinkedIds = await unlinkTags(handle, phraseIds, removedTagIds);
+    const linkedIds = await linkTags(handle, phraseIds, tagIds);
+    // An unchanged phrase must not win a later merge against a real edit.
+    await updatePhrases(handle, [...unlinkedIds, ...linkedIds], { updatedAt: Date.now() });
   });
 }
 

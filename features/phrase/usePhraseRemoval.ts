@@ -10,7 +10,7 @@ export function usePhraseRemoval(
   onRemoved?: () => void,
 ): (phraseIds: readonly string[]) => Promise<void> {
   const { t } = useTranslation();
-  const remove = useLibraryMutation(removePhrases, { onSuccess: onRemoved });
+  const removeMutation = useLibraryMutation(removePhrases, { onSuccess: onRemoved });
 
   return async (phraseIds) => {
     const count = phraseIds.length;
@@ -19,6 +19,6 @@ export function usePhraseRemoval(
       message: t("phrases.delete.message", { count }),
       confirmLabel: t("common.delete"),
     });
-    if (isConfirmed) await remove.run(phraseIds);
+    if (isConfirmed) await removeMutation.run(phraseIds);
   };
 }

@@ -23,7 +23,7 @@ export function ReviewDeck({ phrases }: { phrases: readonly PhraseItem[] }): Rea
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const [index, setIndex] = useState(() => countReviewedToday(phrases));
-  const markReviewed = useLibraryMutation(markPhraseReviewed, {
+  const markReviewedMutation = useLibraryMutation(markPhraseReviewed, {
     onSuccess: () => setIndex(index + 1),
     refreshesQueries: false,
   });
@@ -55,7 +55,7 @@ export function ReviewDeck({ phrases }: { phrases: readonly PhraseItem[] }): Rea
         />
         <Button
           label={index === phrases.length - 1 ? t("review.finish") : t("review.next")}
-          onPress={() => markReviewed.run({ phraseId: phrase.id, now: Date.now() })}
+          onPress={() => markReviewedMutation.run({ phraseId: phrase.id, now: Date.now() })}
           style={styles.action}
         />
       </BottomBar>

@@ -23,7 +23,7 @@ export function NewPhraseForm({
   onSaved,
 }: NewPhraseFormProps): ReactElement {
   const { t } = useTranslation();
-  const create = useLibraryMutation(createPhrase, { onSuccess: onSaved });
+  const createMutation = useLibraryMutation(createPhrase, { onSuccess: onSaved });
   const header = <QuoteBlock text={source.text.slice(range.start, range.end)} isPreview />;
   const existingPhrase = anchoredPhrases.find((phrase) => isSameRange(phrase, range));
 
@@ -34,8 +34,8 @@ export function NewPhraseForm({
       header={header}
       initialTagIds={[]}
       saveLabel={t("sources.select.savePhrase")}
-      isSaving={create.isRunning}
-      onSave={(tagIds) => create.run({ sourceId: source.id, range, tagIds })}
+      isSaving={createMutation.isRunning}
+      onSave={(tagIds) => createMutation.run({ sourceId: source.id, range, tagIds })}
     />
   );
 }

@@ -38,7 +38,7 @@ export function PhraseSelector({
   const [selection, setSelection] = useState<TextRange | null>(null);
   const [confirmedRange, setConfirmedRange] = useState<TextRange | null>(null);
   const [selectionViewKey, setSelectionViewKey] = useState(0);
-  const reselect = useLibraryMutation(reselectPhrase, { onSuccess: navigation.goBack });
+  const reselectMutation = useLibraryMutation(reselectPhrase, { onSuccess: navigation.goBack });
   const reselectedPhrase = phrases.find((phrase) => phrase.id === reselectedPhraseId);
 
   function handleConfirm(range: TextRange): void {
@@ -50,7 +50,7 @@ export function PhraseSelector({
     } else if (anchoredPhrases.some((phrase) => isSameRange(phrase, range))) {
       showErrorToast(t("sources.select.alreadyPhrase"));
     } else {
-      void reselect.run({ phraseId: reselectedPhrase.id, sourceId: source.id, range });
+      void reselectMutation.run({ phraseId: reselectedPhrase.id, sourceId: source.id, range });
     }
   }
 

@@ -8,7 +8,7 @@ import { useSettings } from "@/features/library/LibraryContext";
 import { saveSettings } from "@/features/library/saveSettings";
 import { useLibraryMutation } from "@/features/library/useLibraryMutation";
 import { useServices } from "@/provider/ServicesContext";
-import { typography, useColors } from "@/theme";
+import { typography, useThemeColors } from "@/theme";
 
 import { SentenceSelectionView } from "./SentenceSelectionView";
 
@@ -22,10 +22,10 @@ interface SelectableTextProps {
 /** The source's text in the selection mode that the user last chose. */
 export function SelectableText({ selection, ...viewProps }: SelectableTextProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
+  const colors = useThemeColors();
   const { RangeSelectionView } = useServices();
   const { selectionMode } = useSettings();
-  const saveMode = useLibraryMutation(saveSettings, {
+  const saveModeMutation = useLibraryMutation(saveSettings, {
     onSuccess: () => viewProps.onSelectionChange(null),
   });
 
@@ -35,7 +35,7 @@ export function SelectableText({ selection, ...viewProps }: SelectableTextProps)
         values={SELECTION_MODES}
         selectedValue={selectionMode}
         getLabel={(mode) => t(`sources.select.modes.${mode}`)}
-        onSelect={(mode) => saveMode.run({ selectionMode: mode })}
+        onSelect={(mode) => saveModeMutation.run({ selectionMode: mode })}
       />
       {selectionMode === "range" ? (
         <RangeSelectionView

@@ -12,6 +12,6 @@ export async function reportSharingResult(
     const confirmation = await action();
     if (confirmation) showToast(confirmation);
   } catch (error) {
-    showErrorToast(isStorageFullError(error) ? t("common.storageFull") : t("phrases.share.failed"));
+    showErrorToast(isStorageFullError(error) ? t("common.storageFull") : t("common.actionFailed"));
   }
 }

@@ -36,20 +36,24 @@ export function EditSourceForm({ source, params }: EditSourceFormProps): ReactEl
     },
   });
   const { allowLeave } = useLeaveConfirmation(formState.isDirty, () => confirmDiscardEdits(t));
-  const save = useLibraryMutation(saveSource, {
+  const saveMutation = useLibraryMutation(saveSource, {
     onSuccess: (savedSource) => {
       haptics.playFeedback("success");
       allowLeave();
       navigation.popTo(params.returnRoute, savedSource, { merge: true });
     },
   });
-  const handleSave = handleSubmit((fields) => save.run({ ...fields, sourceId: source.id }));
+  const handleSave = handleSubmit((fields) => saveMutation.run({ ...fields, sourceId: source.id }));
   const hasImage = source.imagePaths.length > 0;
 
   return (
     <FormLayout
       submitButton={
-        <Button label={t("sources.form.save")} isLoading={save.isRunning} onPress={handleSave} />
+        <Button
+          label={t("sources.form.save")}
+          isLoading={saveMutation.isRunning}
+          onPress={handleSave}
+        />
       }
     >
       <PageImageStrip imagePaths={source.imagePaths}>

@@ -29,7 +29,7 @@ interface SourceDetailProps {
 export function SourceDetail({ contents, notice }: SourceDetailProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const remove = useLibraryMutation(removeSource);
+  const removeMutation = useLibraryMutation(removeSource);
   const { source, book, phrases, anchoredPhrases } = contents;
   const sourceId = source.id;
 
@@ -46,7 +46,7 @@ export function SourceDetail({ contents, notice }: SourceDetailProps): ReactElem
           : t("sources.delete.message", { count: phrases.length }),
       confirmLabel: t("common.delete"),
     });
-    if (isConfirmed) await remove.run(sourceId);
+    if (isConfirmed) await removeMutation.run(sourceId);
   }
 
   const menuItems: MenuItem[] = [

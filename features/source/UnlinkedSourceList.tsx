@@ -25,7 +25,7 @@ function SourceRow({ source }: { source: SourceSummary }): ReactElement {
       onPress={() => navigation.navigate("SourceDetail", { sourceId: source.id })}
     >
       <AppText variant="smallReading" numberOfLines={2}>
-        {source.openingText || t("sources.noText.title")}
+        {source.textPrefix || t("sources.noText.title")}
       </AppText>
       <AppText variant="metadata" color="textTertiary" numberOfLines={1}>
         {joinMetadata(

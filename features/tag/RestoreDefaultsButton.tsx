@@ -15,7 +15,7 @@ export function RestoreDefaultsButton({
   isListFooter?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const restore = useLibraryMutation(restoreDefaultTags, {
+  const restoreMutation = useLibraryMutation(restoreDefaultTags, {
     onSuccess: (count) =>
       showToast(count === 0 ? t("tags.list.nothingToRestore") : t("tags.list.restored", { count })),
   });
@@ -23,7 +23,7 @@ export function RestoreDefaultsButton({
     <Button
       variant="link"
       label={t("tags.list.restoreDefaults")}
-      onPress={() => restore.run(t("tags.defaultNames", { returnObjects: true }))}
+      onPress={() => restoreMutation.run(t("tags.defaultNames", { returnObjects: true }))}
       style={isListFooter && styles.footer}
     />
   );

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/primitives/Button";
 import { SheetBody } from "@/components/shared/SheetBody";
 import type { Tag } from "@/database/types";
-import { getLeastUsedColor } from "@/domain/tag/tagColors";
+import { getNewTagColor } from "@/domain/tag/tagColors";
 import { useLibraryMutation } from "@/features/library/useLibraryMutation";
 import { useReportUnsavedEdits } from "@/features/shell/FormSheet";
 
-import { ColorPalette } from "./ColorPalette";
+import { TagColorPicker } from "./TagColorPicker";
 import { TagNameField } from "./TagNameField";
 import { saveTag, type TagFields } from "./tagOperations";
 import { useTags } from "./useTags";
@@ -24,23 +24,27 @@ export function TagForm({ tag, onSaved }: TagFormProps): ReactElement {
   const { t } = useTranslation();
   const usedColors = useTags().map(({ color }) => color);
   const { control, handleSubmit, formState } = useForm<TagFields>({
-    defaultValues: { name: tag?.name ?? "", color: tag?.color ?? getLeastUsedColor(usedColors) },
+    defaultValues: { name: tag?.name ?? "", color: tag?.color ?? getNewTagColor(usedColors) },
   });
   const { field: colorField } = useController({ control, name: "color" });
-  const save = useLibraryMutation(saveTag, { onSuccess: onSaved });
-  const handleSave = handleSubmit((fields) => save.run({ ...fields, id: tag?.id }));
+  const saveMutation = useLibraryMutation(saveTag, { onSuccess: onSaved });
+  const handleSave = handleSubmit((fields) => saveMutation.run({ ...fields, id: tag?.id }));
   useReportUnsavedEdits(formState.isDirty);
 
   return (
     <SheetBody
       title={tag ? t("tags.form.editTitle") : t("tags.newTag")}
       footer={
-        <Button label={t("tags.form.save")} isLoading={save.isRunning} onPress={handleSave} />
+        <Button
+          label={t("tags.form.save")}
+          isLoading={saveMutation.isRunning}
+          onPress={handleSave}
+        />
       }
       isPadded
     >
       <TagNameField control={control} tagId={tag?.id} onSubmit={handleSave} />
-      <ColorPalette selectedColor={colorField.value} onSelect={colorField.onChange} />
+      <TagColorPicker selectedColor={colorField.value} onSelect={colorField.onChange} />
     </SheetBody>
   );
 }

@@ -23,8 +23,8 @@ export function TagList({ storedTags, onEdit }: TagListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { haptics } = useServices();
-  const reorder = useLibraryMutation(reorderTags);
-  const remove = useLibraryMutation(removeTag);
+  const reorderMutation = useLibraryMutation(reorderTags);
+  const removeMutation = useLibraryMutation(removeTag);
   // Shown while the new order is being stored, so that a dropped row does not jump back.
   const [reorderedTags, setReorderedTags] = useState<TagWithCount[] | null>(null);
   const tags = reorderedTags ?? storedTags;
@@ -33,7 +33,7 @@ export function TagList({ storedTags, onEdit }: TagListProps): ReactElement {
     const nextTags = reorderItems(tags, fromIndex, toIndex);
     setReorderedTags(nextTags);
     haptics.playFeedback("selection");
-    await reorder.run(nextTags.map((tag) => tag.id));
+    await reorderMutation.run(nextTags.map((tag) => tag.id));
     setReorderedTags(null);
   }
 
@@ -46,7 +46,7 @@ export function TagList({ storedTags, onEdit }: TagListProps): ReactElement {
           : t("tags.delete.message", { count: phraseCount }),
       confirmLabel: t("common.delete"),
     });
-    if (isConfirmed) await remove.run(id);
+    if (isConfirmed) await removeMutation.run(id);
   }
 
   function showPhrases(tag: TagWithCount): void {

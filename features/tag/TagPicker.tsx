@@ -40,7 +40,7 @@ export function TagPicker({
     setNewTagStep("saved");
   }
 
-  function revealNewTag(_width: number, contentHeight: number): void {
+  function scrollToNewTag(_width: number, contentHeight: number): void {
     if (newTagStep === "saved") listRef.current?.scrollToOffset({ offset: contentHeight });
   }
 
@@ -53,7 +53,7 @@ export function TagPicker({
         initialNumToRender={20}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        onContentSizeChange={revealNewTag}
+        onContentSizeChange={scrollToNewTag}
         renderItem={({ item: tag }) => (
           <OptionRow
             role="checkbox"

@@ -31,7 +31,7 @@ async function startPausedBackup() {
   return { outputDirectory, resumeBackup: () => act(async () => resolveRead(Uint8Array.of(1))) };
 }
 
-test("a backup is saved in the chosen folder, and the result names the file", async () => {
+test("a backup is saved in the chosen directory, and the result names the file", async () => {
   const { outputDirectory } = await openBackupScreen();
 
   await pressButton("Choose a folder");
@@ -60,7 +60,7 @@ test("the result says that a photo was missing", async () => {
   expect(await screen.findByText(/^1 photo was no longer on this phone/)).toBeOnTheScreen();
 });
 
-test("closing the folder picker returns to the explanation", async () => {
+test("closing the directory picker returns to the explanation", async () => {
   const { filePicker } = await openBackupScreen();
   filePicker.pickDirectory.mockResolvedValue(null);
 

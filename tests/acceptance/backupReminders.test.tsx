@@ -13,13 +13,18 @@ const OVERDUE_LABEL = "Settings, backup due";
 
 const getPastTime = (dayCount: number) => subDays(Date.now(), dayCount).getTime();
 
-async function renderAppWithPhrases(phraseCount: number, editAge = 0, backupAge?: number) {
-  const updatedAt = getPastTime(editAge);
+async function renderAppWithPhrases(
+  phraseCount: number,
+  editAgeInDays = 0,
+  backupAgeInDays?: number,
+) {
+  const updatedAt = getPastTime(editAgeInDays);
   const app = await renderApp(async (library) => {
     for (let index = 0; index < phraseCount; index += 1) {
       await seedPhrase(library, { text: `Wave ${index}.`, updatedAt, source: { updatedAt } });
     }
-    if (backupAge) await saveSettings(library, { lastBackupAt: getPastTime(backupAge) });
+    if (backupAgeInDays)
+      await saveSettings(library, { lastBackupAt: getPastTime(backupAgeInDays) });
   });
   await screen.findAllByText(/^Wave/);
   return app;
@@ -67,14 +72,14 @@ test("a dismissed notice does not return after a restart", async () => {
 });
 
 test.each([
-  { editAge: 31, backupAge: undefined, expectedLabel: OVERDUE_LABEL },
-  { editAge: 31, backupAge: 90, expectedLabel: OVERDUE_LABEL },
-  { editAge: 29, backupAge: 90, expectedLabel: "Settings" },
-  { editAge: 91, backupAge: 90, expectedLabel: "Settings" },
+  { editAgeInDays: 31, backupAgeInDays: undefined, expectedLabel: OVERDUE_LABEL },
+  { editAgeInDays: 31, backupAgeInDays: 90, expectedLabel: OVERDUE_LABEL },
+  { editAgeInDays: 29, backupAgeInDays: 90, expectedLabel: "Settings" },
+  { editAgeInDays: 91, backupAgeInDays: 90, expectedLabel: "Settings" },
 ])(
-  "the gear reads $expectedLabel for editAge=$editAge and backupAge=$backupAge days",
-  async ({ editAge, backupAge, expectedLabel }) => {
-    await renderAppWithPhrases(1, editAge, backupAge);
+  "the Settings button reads $expectedLabel for editAgeInDays=$editAgeInDays and backupAgeInDays=$backupAgeInDays days",
+  async ({ editAgeInDays, backupAgeInDays, expectedLabel }) => {
+    await renderAppWithPhrases(1, editAgeInDays, backupAgeInDays);
     await waitForQueries();
 
     expect(screen.getByRole("button", { name: expectedLabel })).toBeOnTheScreen();

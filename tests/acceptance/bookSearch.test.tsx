@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
 import { listBooks } from "@/database/queries/books";
+import { pauseTimers } from "@/tests/support/pauseTimers";
 import { renderApp, restartApp } from "@/tests/support/renderApp";
 import { seedBook } from "@/tests/support/seedLibrary";
 import { openTab, pressButton, typeText } from "@/tests/support/userActions";
@@ -20,16 +21,9 @@ async function choosePrideAndPrejudice() {
   await pressButton("Pride and Prejudice");
 }
 
-function pauseTimers() {
-  // React schedules its own work with these two.
-  jest.useFakeTimers({ doNotFake: ["setImmediate", "queueMicrotask"] });
-}
-
 async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
-
-afterEach(() => jest.useRealTimers());
 
 test("check 8: a chosen result saves with a thumbnail that still shows offline", async () => {
   const { services, library } = await openBookSearch();

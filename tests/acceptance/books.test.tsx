@@ -142,6 +142,18 @@ test("a photographed cover replaces the stored one", async () => {
   );
 });
 
+test("a cover photo that is removed again is deleted from the cache", async () => {
+  const { services } = await openBook();
+  const fileCount = services.imageStore.files.size;
+  await pressMenuItem("More actions", "Edit");
+  await pressButton("Photograph cover");
+  await takePhoto(services, "new cover");
+
+  await pressButton("Remove cover");
+
+  expect(services.imageStore.files.size).toBe(fileCount);
+});
+
 test("a book needs a title", async () => {
   await openBook();
   await pressMenuItem("More actions", "Edit");

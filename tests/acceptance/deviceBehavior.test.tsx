@@ -5,11 +5,14 @@ import { renderApp } from "@/tests/support/renderApp";
 import { pressButton, typeText } from "@/tests/support/userActions";
 import { capturePage, openAddOption, saveTypedSource } from "@/tests/support/userFlows";
 
+const window = Dimensions.get("window");
+
+beforeEach(() => Dimensions.set({ window }));
+
 test("a change of text size remounts an input with what was typed", async () => {
   await renderApp();
   await openAddOption("Type text");
   await typeText("Page text", "Half a page.");
-  const window = Dimensions.get("window");
 
   act(() => Dimensions.set({ window: { ...window, fontScale: window.fontScale + 0.5 } }));
 

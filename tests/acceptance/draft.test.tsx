@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { getDraft } from "@/database/queries/drafts";
+import { pauseTimers } from "@/tests/support/pauseTimers";
 import { renderApp, restartApp } from "@/tests/support/renderApp";
 import { pressButton, pressDialogButton, typeText } from "@/tests/support/userActions";
 import { capturePage, changeAppState, openAddOption, takePhoto } from "@/tests/support/userFlows";
@@ -23,7 +24,11 @@ test("the draft is stored while the user types", async () => {
 });
 
 test("backgrounding stores the draft at once", async () => {
-  const { library } = await startTypedDraft();
+  const { library } = await renderApp();
+  await openAddOption("Type text");
+  await screen.findByLabelText("Page text");
+  pauseTimers();
+  await typeText("Page text", PAGE_TEXT);
 
   await changeAppState("background");
 

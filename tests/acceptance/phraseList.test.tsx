@@ -42,6 +42,7 @@ async function toggleTagFilter(tagName: string) {
 async function selectPhrases(firstText: string, secondText: string) {
   fireEvent(screen.getByText(firstText), "longPress");
   await pressControl("checkbox", secondText);
+  await screen.findByText("2 selected");
 }
 
 test("check 5: tag filters combine with AND", async () => {

@@ -78,7 +78,7 @@ test("a default tag can be renamed and recoloured", async () => {
   });
 });
 
-test("Move down reorders the tags for good", async () => {
+test("Move down reorders the tags across a restart", async () => {
   const { services } = await openTags();
 
   await pressMenuItem("Actions for Scenery/Description", "Move down");

@@ -1,13 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { books, phrases, sources, tags } from "@/database/schema";
-import {
-  openBook,
-  openPhrase,
-  openSource,
-  renderAppWithFailures,
-  WRITE_ERROR,
-} from "@/tests/faults/renderAppWithFailures";
+import { openBook, openPhrase, openSource } from "@/tests/support/openScreens";
+import { renderAppWithFailures, WRITE_ERROR } from "@/tests/support/renderAppWithFailures";
 import { readSnapshot } from "@/tests/support/readSnapshot";
 import { openTab, pressDialogButton, pressMenuItem } from "@/tests/support/userActions";
 

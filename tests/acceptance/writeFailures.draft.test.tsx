@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { drafts, sources } from "@/database/schema";
-import { renderAppWithFailures, WRITE_ERROR } from "@/tests/faults/renderAppWithFailures";
-import { waitForStoredValue } from "@/tests/faults/waitForStoredValue";
+import { renderAppWithFailures, WRITE_ERROR } from "@/tests/support/renderAppWithFailures";
+import { waitForStoredValue } from "@/tests/support/waitForStoredValue";
 import { readSnapshot } from "@/tests/support/readSnapshot";
 import { restartApp } from "@/tests/support/renderApp";
 import { pressButton, pressDialogButton, typeText } from "@/tests/support/userActions";

@@ -3,23 +3,11 @@ import { eq } from "drizzle-orm";
 
 import { books, phrases, phraseTags, sources, tags } from "@/database/schema";
 import type { Library } from "@/features/library/types";
-import {
-  openBook,
-  openPhrase,
-  openSource,
-  renderAppWithFailures,
-  SOURCE_TEXT,
-  WRITE_ERROR,
-} from "@/tests/faults/renderAppWithFailures";
-import { waitForStoredValue } from "@/tests/faults/waitForStoredValue";
+import { openBookCommentForm, openBookForm, openNoteForm, openPhrase, openPhraseTextForm, openSource, openTagForm } from "@/tests/support/openScreens";
+import { renderAppWithFailures, SOURCE_TEXT, WRITE_ERROR } from "@/tests/support/renderAppWithFailures";
+import { waitForStoredValue } from "@/tests/support/waitForStoredValue";
 import { readSnapshot } from "@/tests/support/readSnapshot";
-import {
-  openTab,
-  pressButton,
-  pressControl,
-  pressMenuItem,
-  typeText,
-} from "@/tests/support/userActions";
+import { openTab, pressButton, pressControl, typeText } from "@/tests/support/userActions";
 import { selectPassage, setPickedPhoto } from "@/tests/support/userFlows";
 
 const TYPED_TEXT = "Low water";
@@ -29,35 +17,10 @@ async function openSourceForm() {
   await pressButton("Edit text");
 }
 
-async function openPhraseTextForm() {
-  await openPhrase();
-  await pressMenuItem("More actions", "Edit text");
-}
-
-async function openNoteForm() {
-  await openPhrase();
-  await pressButton("Add a note");
-}
-
 async function openNewBookForm() {
   await openTab("Books");
   await pressButton("Add a book");
   await pressButton("Enter manually");
-}
-
-async function openBookForm() {
-  await openBook();
-  await pressMenuItem("More actions", "Edit");
-}
-
-async function openBookCommentForm() {
-  await openBook();
-  await pressButton("Add a comment");
-}
-
-async function openTagForm() {
-  await openTab("Tags");
-  await pressButton("New tag");
 }
 
 async function openNewPhraseForm() {

@@ -1,5 +1,14 @@
+import type { Page } from "@playwright/test";
+import type { TFunction } from "i18next";
+
 import { formatClippings } from "@/tests/support/clippings";
-import { getVisibleText, pickFile, pressButton, pressText } from "@/tests/support/pageActions";
+import {
+  downloadFile,
+  getVisibleText,
+  pickFile,
+  pressButton,
+  pressText,
+} from "@/tests/support/pageActions";
 
 import { test } from "./fixtures";
 
@@ -7,24 +16,23 @@ function createTextFile(text: string) {
   return { name: "My Clippings.txt", mimeType: "text/plain", buffer: Buffer.from(text) };
 }
 
-test.beforeEach(async ({ page, t }, { title }) => {
-  // The sample library has already dismissed the backup notice that follows a first import.
-  await page.goto(title === "import" ? "/" : "/?library=sample");
+async function openSettings(page: Page, t: TFunction, url = "/?library=sample") {
+  await page.goto(url);
   await pressButton(page, new RegExp(`^${t("settings.title")}`));
-});
+}
 
 test("settings", async ({ page, t, saveScreenshot }) => {
+  await openSettings(page, t);
   await saveScreenshot("settings");
   await pressText(page, t("settings.device.dataUse"));
   await saveScreenshot("settings-data-use");
 });
 
 test("backup and restore", async ({ page, t, saveScreenshot }) => {
+  await openSettings(page, t);
   await pressText(page, t("settings.library.backup"));
   await saveScreenshot("backup");
-  const download = page.waitForEvent("download");
-  await pressButton(page, t("backup.create.chooseDirectory"));
-  const backupPath = await (await download).path();
+  const backupFile = await downloadFile(page, t("backup.create.chooseDirectory"));
   await saveScreenshot("backup-result");
   await pressButton(page, t("common.done"));
 
@@ -33,7 +41,7 @@ test("backup and restore", async ({ page, t, saveScreenshot }) => {
   await pickFile(page, t("backup.restore.chooseFile"), createTextFile("Not a backup."));
   await getVisibleText(page, t("backup.restore.failure.foreign.title")).waitFor();
   await saveScreenshot("restore-failure");
-  await pickFile(page, t("backup.restore.chooseFile"), backupPath);
+  await pickFile(page, t("backup.restore.chooseFile"), backupFile);
   await getVisibleText(page, t("backup.restore.mergeAction")).waitFor();
   await saveScreenshot("restore-preview");
   await pressButton(page, t("backup.restore.mergeAction"));
@@ -47,6 +55,8 @@ test("import", async ({ page, t, saveScreenshot }) => {
     text: `Lamp ${index} was lit at dusk.`,
     position: `page ${index}`,
   }));
+  // The sample library has already dismissed the backup notice that follows a first import.
+  await openSettings(page, t, "/");
   await pressText(page, t("settings.library.import"));
   await saveScreenshot("import");
   await pickFile(page, t("import.explanation.chooseFile"), createTextFile("A shopping list."));
@@ -67,6 +77,7 @@ test("import", async ({ page, t, saveScreenshot }) => {
 });
 
 test("export", async ({ page, t, saveScreenshot }) => {
+  await openSettings(page, t);
   await pressText(page, t("settings.library.export"));
   await saveScreenshot("export");
   await pressButton(page, t("export.options.confirm"));

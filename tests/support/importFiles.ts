@@ -8,7 +8,7 @@ export const ignoreProgress: ReportProgress = async () => undefined;
 
 export function createMemoryFile(content: string | Uint8Array): PickedFile {
   const bytes = Buffer.from(content);
-  return { name: "1042", uri: "memory:", byteCount: bytes.length, readBytes: async () => bytes };
+  return { uri: "memory:", byteCount: bytes.length, readBytes: async () => bytes };
 }
 
 /** A CSV file of distinct highlights in one book, each with the tag "sea". */

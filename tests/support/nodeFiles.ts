@@ -16,7 +16,6 @@ function copyToNewFile(filePath: string, copyPath: string): Promise<void> {
 
 export function createPickedFile(filePath: string): PickedFile {
   return {
-    name: path.basename(filePath),
     uri: filePath,
     byteCount: statSync(filePath).size,
     readBytes: () => readFile(filePath),

@@ -1,3 +1,5 @@
+import { readFile } from "node:fs/promises";
+
 import type { Locator, Page } from "@playwright/test";
 
 // What a user does in the browser preview, for the end-to-end tests and the screenshots.
@@ -53,6 +55,16 @@ export async function pickFile(page: Page, buttonName: string | RegExp, file: Fi
     pressButton(page, buttonName),
   ]);
   await fileChooser.setFiles(file);
+}
+
+/** Returns the download that the button starts, in the form that `pickFile` takes. */
+export async function downloadFile(page: Page, buttonName: string) {
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    pressButton(page, buttonName),
+  ]);
+  const buffer = await readFile(await download.path());
+  return { name: download.suggestedFilename(), mimeType: "application/octet-stream", buffer };
 }
 
 export function selectPassage(page: Page, label: string, passage: string) {

@@ -33,12 +33,12 @@ export interface CsvHeader {
 
 /** Finds the row and delimiter that give a Highlight column and the most other known columns. */
 export function findHeader(csvText: string): CsvHeader | null {
-  const opening = csvText.slice(0, MAX_HEADER_OFFSET);
+  const prefix = csvText.slice(0, MAX_HEADER_OFFSET);
   let bestHeader: CsvHeader | null = null;
   let bestFieldCount = 0;
   for (const delimiter of DELIMITERS) {
     const options = { delimiter, newline: "\n", preview: MAX_ROWS_ABOVE_HEADER + 1 } as const;
-    for (const [rowIndex, cells] of Papa.parse<string[]>(opening, options).data.entries()) {
+    for (const [rowIndex, cells] of Papa.parse<string[]>(prefix, options).data.entries()) {
       const fields = cells.map(getColumnField);
       const fieldCount = new Set(fields.filter(Boolean)).size;
       if (fields.includes("text") && fieldCount > bestFieldCount) {

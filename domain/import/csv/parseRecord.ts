@@ -1,7 +1,7 @@
-import { formatLocationLabel } from "@/domain/import/formatLocationLabel";
 import type { NumericDateOrder } from "@/domain/import/parseCalendarDate";
 import { parseDateTime } from "@/domain/import/parseDateTime";
 import type { Highlight } from "@/domain/import/types";
+import { formatLocationLabel } from "@/domain/source/formatLocationLabel";
 
 import { parseTagsCell, unescapeCell } from "./cellEncoding";
 import type { CsvField, CsvHeader } from "./findHeader";

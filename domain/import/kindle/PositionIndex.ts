@@ -18,7 +18,9 @@ export class PositionIndex {
 
   findOverlapping(clipping: Clipping): Clipping[] {
     const buckets = this.getBuckets(clipping);
-    return [...new Set(buckets.flatMap((bucket) => sliceAround(bucket, clipping.entryNumber)))];
+    return [
+      ...new Set(buckets.flatMap((bucket) => sliceNearestClippings(bucket, clipping.entryNumber))),
+    ];
   }
 
   private getBuckets(clipping: Clipping): Clipping[][] {
@@ -40,7 +42,7 @@ function listPositions({ locations, page }: Clipping): Position[] {
 }
 
 /** The clippings of `bucket` that are nearest in the file to `entryNumber`, by binary search. */
-function sliceAround(bucket: readonly Clipping[], entryNumber: number): Clipping[] {
+function sliceNearestClippings(bucket: readonly Clipping[], entryNumber: number): Clipping[] {
   let low = 0;
   let high = bucket.length;
   while (low < high) {

@@ -1,12 +1,11 @@
 import { createEntryReport } from "@/domain/import/entryReports";
 import type { SkippedEntry } from "@/domain/import/types";
 
-import { hasNestedText } from "./findReplacements";
 import { PositionIndex } from "./PositionIndex";
 import type { Clipping } from "./types";
 
 // A highlight and the note typed with it are written within this time of each other.
-const SAME_ACTION_MILLISECONDS = 1_000;
+const SAME_ACTION_INTERVAL_MS = 1_000;
 
 interface AttachedNotes {
   notesByHighlight: Map<Clipping, Clipping[]>;
@@ -34,12 +33,17 @@ export function attachNotes(
     const keptNotes: Clipping[] = [];
     // Editing a note appends it again, like resizing a highlight.
     for (const earlier of notesByHighlight.get(highlight) ?? []) {
-      if (hasNestedText(earlier, note)) skippedNotes.push(createEntryReport(earlier, "superseded"));
+      if (isEditedVersion(earlier, note))
+        skippedNotes.push(createEntryReport(earlier, "superseded"));
       else keptNotes.push(earlier);
     }
     notesByHighlight.set(highlight, [...keptNotes, note]);
   }
   return { notesByHighlight, skippedNotes };
+}
+
+function isEditedVersion(earlier: Clipping, later: Clipping): boolean {
+  return later.text.startsWith(earlier.text) || earlier.text.startsWith(later.text);
 }
 
 /** Prefers a highlight that ends at the note, then one made with it, then the nearest entry. */
@@ -68,5 +72,5 @@ function narrowCandidates(
 
 function isSameAction({ createdAt: first }: Clipping, { createdAt: second }: Clipping): boolean {
   if (!first || !second) return false;
-  return Math.abs(first.getTime() - second.getTime()) <= SAME_ACTION_MILLISECONDS;
+  return Math.abs(first.getTime() - second.getTime()) <= SAME_ACTION_INTERVAL_MS;
 }

@@ -24,7 +24,7 @@ export function findReplacements(highlights: readonly Clipping[]): Map<Clipping,
   return replacements;
 }
 
-export function hasNestedText(first: Clipping, second: Clipping): boolean {
+function hasNestedText(first: Clipping, second: Clipping): boolean {
   return first.text.includes(second.text) || second.text.includes(first.text);
 }
 

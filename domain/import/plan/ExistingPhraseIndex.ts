@@ -1,12 +1,14 @@
-import { extractOpening } from "@/domain/import/extractOpening";
+import { extractPrefix } from "@/domain/import/extractPrefix";
 import type { Highlight } from "@/domain/import/types";
+import { comparePageLabels } from "@/domain/source/comparePageLabels";
+import { isBarePageNumber } from "@/domain/source/isBarePageNumber";
 
 import type { ExistingPhrase, TargetBook } from "./types";
 
 /** Finds the library's phrases by their text, as first saved or as edited since. */
 export class ExistingPhraseIndex {
   private readonly phrasesByText = new Map<string, Set<ExistingPhrase>>();
-  private readonly namedBookIds = new Set<string | null>();
+  private readonly referencedBookIds = new Set<string | null>();
 
   constructor(phrases: readonly ExistingPhrase[]) {
     for (const phrase of phrases) {
@@ -20,8 +22,8 @@ export class ExistingPhraseIndex {
    * Records that the file names this book, which was therefore not renamed. Otherwise a heading
    * highlighted in two books on one day would make the second look like a renamed first.
    */
-  markBookAsNamed(bookId: string): void {
-    this.namedBookIds.add(bookId);
+  markBookAsReferenced(bookId: string): void {
+    this.referencedBookIds.add(bookId);
   }
 
   /** The same text and date identify an earlier import even after its book was renamed. */
@@ -29,7 +31,7 @@ export class ExistingPhraseIndex {
     return this.findPhrase(
       text,
       (phrase) =>
-        phrase.createdAt === createdAt?.getTime() && !this.namedBookIds.has(phrase.bookId),
+        phrase.createdAt === createdAt?.getTime() && !this.referencedBookIds.has(phrase.bookId),
     );
   }
 
@@ -39,8 +41,10 @@ export class ExistingPhraseIndex {
    */
   removeDuplicate(highlight: Highlight, book: TargetBook | null): boolean {
     const duplicate =
-      this.findPhrase(highlight.text, (phrase) => isInBook(phrase, book)) ??
-      this.findEarlierImport(highlight);
+      this.findPhrase(
+        highlight.text,
+        (phrase) => isInBook(phrase, book) && !isOnOtherPage(phrase, highlight),
+      ) ?? this.findEarlierImport(highlight);
     if (!duplicate) return false;
     for (const key of listTextKeys(duplicate)) this.phrasesByText.get(key)?.delete(duplicate);
     return true;
@@ -50,7 +54,7 @@ export class ExistingPhraseIndex {
     text: string,
     isMatch: (phrase: ExistingPhrase) => boolean,
   ): ExistingPhrase | undefined {
-    for (const phrase of this.phrasesByText.get(getTextKey(extractOpening(text))) ?? []) {
+    for (const phrase of this.phrasesByText.get(getTextKey(extractPrefix(text))) ?? []) {
       if (isMatch(phrase)) return phrase;
     }
     return undefined;
@@ -59,6 +63,13 @@ export class ExistingPhraseIndex {
 
 function isInBook({ bookId }: ExistingPhrase, book: TargetBook | null): boolean {
   return bookId === null ? book === null : bookId === book?.id;
+}
+
+/** A page and an e-book location cannot be compared, and an equal date means an edited label. */
+function isOnOtherPage(phrase: ExistingPhrase, { pageLabel, createdAt }: Highlight): boolean {
+  if (!phrase.pageLabel || !pageLabel || phrase.createdAt === createdAt?.getTime()) return false;
+  const isComparable = isBarePageNumber(phrase.pageLabel) === isBarePageNumber(pageLabel);
+  return isComparable && comparePageLabels(phrase.pageLabel, pageLabel) !== 0;
 }
 
 function listTextKeys({ text, anchorText }: ExistingPhrase): string[] {

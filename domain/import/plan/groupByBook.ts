@@ -41,7 +41,7 @@ export function groupByBook(
   for (const group of groups.values()) {
     const newBook = createNewBook(group);
     const namedBookId = newBook && bookIndex.findMatch(newBook)?.id;
-    if (namedBookId) phraseIndex.markBookAsNamed(namedBookId);
+    if (namedBookId) phraseIndex.markBookAsReferenced(namedBookId);
   }
   return [...groupBy(groups.values(), resolveBook)].map(([book, bookGroups]) => ({
     book,

@@ -11,6 +11,7 @@ export interface ExistingPhrase {
   bookId: string | null;
   text: string;
   anchorText: string;
+  pageLabel: string | null;
   createdAt: number;
 }
 

@@ -26,8 +26,8 @@ async function openFakeDatabase(name: string, _options: unknown, directoryUri = 
 }
 
 function createPickedFile(directory: Directory): PickedFile {
-  const { name, uri, size } = writeTextFile(directory, "picked.db", "rows");
-  return { name, uri, byteCount: size, readBytes: jest.fn() };
+  const { uri, size } = writeTextFile(directory, "picked.db", "rows");
+  return { uri, byteCount: size, readBytes: jest.fn() };
 }
 
 function createAndroidDocument() {

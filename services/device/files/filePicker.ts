@@ -23,7 +23,6 @@ export const filePicker: FilePicker = {
     lastPickedUri = file.uri;
 
     return {
-      name: file.name,
       uri: file.uri,
       byteCount: file.size,
       readBytes: () => file.bytes().finally(() => deleteTemporaryFile(file.uri)),

@@ -14,7 +14,7 @@ import { deleteTemporaryFile } from "./temporaryFiles";
 
 type DisplaySource = ReturnType<ImageStore["getDisplaySource"]>;
 
-/** The version comes from the file because expo-image's disk cache outlives the process. */
+/** A replaced file keeps its name, so the version tells expo-image's cache that it changed. */
 function createDisplaySource(fileName: string): DisplaySource {
   const file = getImageFile(fileName);
   const version = `${file.lastModified}-${file.size}`;

@@ -13,7 +13,7 @@ export interface Operation {
 }
 
 /** The rows that the user has opened, and what they type or photograph. */
-export interface OperationInput {
+interface OperationInput {
   tables: Tables;
   book: Book | undefined;
   draft: Draft | undefined;

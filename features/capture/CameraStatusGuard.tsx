@@ -6,13 +6,13 @@ import { RetryView } from "@/components/shared/RetryView";
 import { PermissionDeniedView } from "./PermissionDeniedView";
 import type { CameraStatus } from "./useCameraStatus";
 
-interface CameraGateProps {
+interface CameraStatusGuardProps {
   camera: CameraStatus;
   children: ReactNode;
 }
 
 /** Shows `children` when the camera is available, and otherwise why it is not. */
-export function CameraGate({ camera, children }: CameraGateProps): ReactNode {
+export function CameraStatusGuard({ camera, children }: CameraStatusGuardProps): ReactNode {
   const { t } = useTranslation();
   switch (camera.state) {
     case "requesting":

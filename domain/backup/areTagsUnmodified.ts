@@ -1,7 +1,7 @@
 import { DEFAULT_TAGS, type DefaultTagNames } from "@/domain/tag/defaultTags";
 
 /** Whether `orderedTags` are the default tags exactly as seeded, in any of the app's languages. */
-export function areTagsUntouched(
+export function areTagsUnmodified(
   orderedTags: readonly { name: string; color: string }[],
   namesInEachLanguage: readonly DefaultTagNames[],
 ): boolean {

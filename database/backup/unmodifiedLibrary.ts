@@ -3,21 +3,21 @@ import { insertRows } from "@/database/queries/sqlHelpers";
 import { listTags } from "@/database/queries/tags";
 import { books, drafts, sources, tags } from "@/database/schema";
 import type { QueryHandle } from "@/database/types";
-import { areTagsUntouched } from "@/domain/backup/areTagsUntouched";
+import { areTagsUnmodified } from "@/domain/backup/areTagsUnmodified";
 import type { DefaultTagNames } from "@/domain/tag/defaultTags";
 import { normalizeTagName } from "@/domain/tag/normalizeTagName";
 
 import type { HandlePair } from "./transfer";
 
 /** Whether the library holds nothing that the user made, so that replacing it loses nothing. */
-export async function isLibraryUntouched(
+export async function isLibraryUnmodified(
   local: QueryHandle,
   tagNamesInEachLanguage: readonly DefaultTagNames[],
 ): Promise<boolean> {
   for (const table of [books, sources, drafts]) {
     if ((await local.$count(table)) > 0) return false;
   }
-  return areTagsUntouched(await listTags(local), tagNamesInEachLanguage);
+  return areTagsUnmodified(await listTags(local), tagNamesInEachLanguage);
 }
 
 export async function replaceTags({ local, backup }: HandlePair): Promise<void> {

@@ -5,7 +5,7 @@ const MIN_OPENING_LENGTH = MAX_LENGTH.phraseText / 2;
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 /** Returns `text`, or when it is too long for a phrase, a prefix that ends a sentence or a word. */
-export function extractOpening(text: string): string {
+export function extractPrefix(text: string): string {
   if (text.length <= MAX_LENGTH.phraseText) return text;
   const prefix = text.slice(0, MAX_LENGTH.phraseText).replace(TRAILING_HIGH_SURROGATE, "");
   // The last sentence of the prefix is the one that was cut.

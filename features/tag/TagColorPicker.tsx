@@ -8,12 +8,12 @@ import { Touchable } from "@/components/primitives/Touchable";
 import { TAG_COLORS } from "@/domain/tag/tagColors";
 import { radius, size, spacing } from "@/theme";
 
-interface ColorPaletteProps {
+interface TagColorPickerProps {
   selectedColor: string;
   onSelect: (color: string) => void;
 }
 
-export function ColorPalette({ selectedColor, onSelect }: ColorPaletteProps): ReactElement {
+export function TagColorPicker({ selectedColor, onSelect }: TagColorPickerProps): ReactElement {
   const { t } = useTranslation();
   const colorLabels: Record<string, string> = t("tags.colors", { returnObjects: true });
   return (

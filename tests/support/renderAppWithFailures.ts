@@ -1,7 +1,6 @@
 import { getPageImageFileName, getThumbnailFileName } from "@/domain/imageFileNames";
-import { renderApp } from "@/tests/support/renderApp";
-import { seedBook, seedPhrase } from "@/tests/support/seedLibrary";
-import { openTab, pressButton } from "@/tests/support/userActions";
+import { renderApp } from "./renderApp";
+import { seedBook, seedPhrase } from "./seedLibrary";
 
 export const WRITE_ERROR = "That couldn’t be saved. Nothing was changed, so you can try again.";
 export const SOURCE_TEXT = "The tide turned at dusk. Nobody saw the boat.";
@@ -34,18 +33,4 @@ export async function renderAppWithFailures() {
   }
 
   return { ...app, failNextCommit };
-}
-
-export function openPhrase() {
-  return pressButton(/The tide turned/);
-}
-
-export async function openSource() {
-  await openPhrase();
-  await pressButton("Open page");
-}
-
-export async function openBook() {
-  await openTab("Books");
-  await pressButton(/The Salt Road/);
 }

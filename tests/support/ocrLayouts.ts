@@ -1,5 +1,5 @@
-import type { LayoutLine, OcrLine, OcrPage, PageLayout, TextRow } from "./types";
-import { estimateTextWidth } from "./typography";
+import type { LayoutLine, OcrLine, OcrPage, PageLayout, TextRow } from "@/domain/ocr/types";
+import { estimateTextWidth } from "@/domain/ocr/typography";
 
 export const LINE_SIZE = 20;
 const LINE_PITCH = 30;
