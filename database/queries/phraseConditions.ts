@@ -2,9 +2,13 @@ import { and, eq, or, sql, type SQL } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import { phrases, phraseTags, sources, sourceSearchTexts } from "@/database/schema";
+import type { QueryHandle } from "@/database/types";
 import { normalizeSearchText } from "@/domain/search/normalizeSearchText";
 
 import { containsText } from "./containsText";
+
+/** Looking up more phrases than this by id takes longer than scanning the search index. */
+const MAX_MATERIALIZED_TAG_SIZE = 5_000;
 
 export interface PhraseFilter {
   query?: string;
@@ -47,24 +51,35 @@ function isInBook(bookId: string, strategy: SubqueryStrategy): SQL {
   return hasRelatedRow(phrases.sourceId, sources.id, eq(sources.bookId, bookId), strategy);
 }
 
-function isInScope(
-  { tagIds = [], bookId }: PhraseFilter,
-  strategy: SubqueryStrategy,
-): SQL | undefined {
-  return and(
+/** The faster strategy for a search that may have to consider every phrase. */
+export async function chooseStrategy(
+  handle: QueryHandle,
+  { includesSourceText, tagIds = [], bookId }: PhraseFilter,
+): Promise<SubqueryStrategy> {
+  if (includesSourceText || bookId) return "materialized";
+  for (const tagId of tagIds) {
+    const tagSize = await handle.$count(phraseTags, eq(phraseTags.tagId, tagId));
+    if (tagSize <= MAX_MATERIALIZED_TAG_SIZE) return "materialized";
+  }
+  return "correlated";
+}
+
+export function matchesFilter(filter: PhraseFilter, strategy: SubqueryStrategy): SQL | undefined {
+  const { query = "", includesSourceText, tagIds = [], bookId } = filter;
+  const isInScope = and(
     ...tagIds.map((tagId) => hasTag(tagId, strategy)),
     bookId ? isInBook(bookId, strategy) : undefined,
   );
-}
+  const searchText = normalizeSearchText(query);
+  if (!searchText) return isInScope;
 
-/** `strategy` applies to the first condition. Few phrases pass it, so the second is correlated. */
-export function matchesFilter(filter: PhraseFilter, strategy: SubqueryStrategy): SQL | undefined {
-  const searchText = normalizeSearchText(filter.query ?? "");
-  if (!searchText) return isInScope(filter, strategy);
-
-  const hasOwnText = containsText(phrases.searchText, searchText);
-  if (!filter.includesSourceText) return and(hasOwnText, isInScope(filter, "correlated"));
-
-  const scope = isInScope(filter, strategy);
-  return and(scope, or(hasOwnText, hasSourceText(searchText, scope ? "correlated" : strategy)));
+  // A tag or a book leaves few sources to read, and materializing would read them all.
+  const sourceStrategy = isInScope ? "correlated" : strategy;
+  return and(
+    isInScope,
+    or(
+      containsText(phrases.searchText, searchText),
+      includesSourceText ? hasSourceText(searchText, sourceStrategy) : undefined,
+    ),
+  );
 }

@@ -11,7 +11,7 @@ const INDEXES = Array.from({ length: 1_500 }, (_, index) => index);
 
 const isFromHarbourSource = (index: number) => index % 2 === 0;
 const hasSeaTag = (index: number) => index % 3 === 0;
-const hasNightTag = (index: number) => index % 5 === 0;
+const hasNightTag = (index: number) => index % 5 < 2;
 const mentionsLantern = (index: number) => index % 7 === 0;
 
 /** Newest first. */

@@ -5,7 +5,7 @@ import type { Phrase, QueryHandle } from "@/database/types";
 import { normalizeSearchText } from "@/domain/search/normalizeSearchText";
 
 import { containsText } from "./containsText";
-import { matchesFilter, type PhraseFilter } from "./phraseConditions";
+import { chooseStrategy, matchesFilter, type PhraseFilter } from "./phraseConditions";
 import { listPhraseItems, type PhraseItem } from "./phraseItems";
 import { isOneOf } from "./sqlHelpers";
 
@@ -58,7 +58,8 @@ async function listPageKeys(
   }
 
   const keys = await listKeysWhere(isWithinLookahead(cursor), matchesFilter(filter, "correlated"));
-  return keys.length === PAGE_SIZE ? keys : listKeysWhere(matchesFilter(filter, "materialized"));
+  if (keys.length === PAGE_SIZE) return keys;
+  return listKeysWhere(matchesFilter(filter, await chooseStrategy(handle, filter)));
 }
 
 /** Source texts by phrase id, for those of `phraseIds` that matched only through their source. */
