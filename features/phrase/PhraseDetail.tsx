@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -10,6 +10,7 @@ import type { PhraseItem } from "@/database/queries/phraseItems";
 import type { Source } from "@/database/types";
 import { useRootNavigation } from "@/features/shell/useRootNavigation";
 import { readingColumn, spacing } from "@/theme";
+import { useTransitionDuration } from "@/theme/motion";
 
 import { PhraseDetailHeader } from "./PhraseDetailHeader";
 import { PhraseEditSheet, type PhraseField } from "./PhraseEditSheet";
@@ -26,6 +27,17 @@ export function PhraseDetail({ phrase, source }: PhraseDetailProps): ReactElemen
   const navigation = useRootNavigation();
   const [editedField, setEditedField] = useState<PhraseField | null>(null);
   const { id: sourceId, imagePaths } = source;
+  const scrollRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
+  const isAnimated = useTransitionDuration() > 0;
+
+  /** A long phrase or a small phone puts the source text below the edge of the screen. */
+  function scrollToSourceOnce(): void {
+    const hasContext = phrase.rangeValid && phrase.end - phrase.start < source.text.length;
+    if (hasContext && !hasScrolledRef.current)
+      scrollRef.current?.scrollToEnd({ animated: isAnimated });
+    hasScrolledRef.current = true;
+  }
 
   const reselectAction = {
     label: t("phrases.detail.selectAgain"),
@@ -36,7 +48,12 @@ export function PhraseDetail({ phrase, source }: PhraseDetailProps): ReactElemen
   return (
     <>
       <PhraseDetailHeader phrase={phrase} onEditText={() => setEditedField("text")} />
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={scrollToSourceOnce}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         <PhraseSummary phrase={phrase} onEdit={setEditedField} />
         <SectionHeading
           icon="document-text-outline"

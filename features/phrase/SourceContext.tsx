@@ -5,7 +5,7 @@ import { SourceText } from "@/components/shared/SourceText";
 import type { TextRange } from "@/domain/text/types";
 import { spacing, typography } from "@/theme";
 
-const MIN_VISIBLE_LINE_COUNT = 7;
+const MIN_VISIBLE_LINE_COUNT = 6;
 /** The highlight starts on this line of the viewport, below two lines of context. */
 const HIGHLIGHT_LINE_NUMBER = 3;
 

@@ -73,3 +73,12 @@ test("a highlight at the end of a 50,000-character source is scrolled into view"
 
   await expect(page.getByTestId("highlight")).toBeInViewport({ ratio: 1 });
 });
+
+test("on the smallest phone a phrase opens with its highlight in view", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto("/?library=sample");
+
+  await pressText(page, /^Most of what looks sudden/);
+
+  await expect(page.getByTestId("highlight")).toBeInViewport();
+});
