@@ -10,11 +10,10 @@ import { Icon } from "@/components/primitives/Icon";
 import { BooksScreen } from "@/screens/BooksScreen";
 import { PhrasesScreen } from "@/screens/PhrasesScreen";
 import { TagsScreen } from "@/screens/TagsScreen";
-import { typography, useThemeColors } from "@/theme";
+import { size, typography, useThemeColors } from "@/theme";
 
 import type { TabParamList } from "./types";
 
-const TAB_BAR_HEIGHT = 56;
 const TAB_ICONS = { Phrases: "bookmark", Books: "library", Tags: "pricetags" } as const;
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -32,7 +31,7 @@ export function TabNavigator(): ReactElement {
       tabBarAllowFontScaling: false,
       tabBarInactiveTintColor: colors.textTertiary,
       tabBarLabelStyle: { ...typography.chip, fontWeight: "400" },
-      tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
+      tabBarStyle: { height: size.tabBar + insets.bottom, elevation: 0 },
       tabBarIcon: ({ focused }) =>
         focused ? (
           <Icon name={TAB_ICONS[name]} color="primary" />

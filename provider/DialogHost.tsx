@@ -58,6 +58,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   message: { marginBottom: spacing.md },
 }));

@@ -7,6 +7,7 @@ import { hideToast, useToastStore } from "@/stores/toastStore";
 import { radius, size, spacing } from "@/theme";
 
 const BOTTOM_BAR_HEIGHT = size.button + 2 * spacing.md;
+const ADD_BUTTON_TOP = size.tabBar + spacing.lg + size.addButton;
 
 export function ToastHost(): ReactElement {
   const { toastId, message, durationMs, isVisible } = useToastStore();
@@ -20,7 +21,7 @@ export function ToastHost(): ReactElement {
         duration={durationMs}
         onDismiss={hideToast}
         pointerEvents="none"
-        wrapperStyle={{ bottom: keyboardHeight + BOTTOM_BAR_HEIGHT }}
+        wrapperStyle={{ bottom: Math.max(keyboardHeight + BOTTOM_BAR_HEIGHT, ADD_BUTTON_TOP) }}
         style={styles.toast}
       >
         {message}

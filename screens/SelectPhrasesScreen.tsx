@@ -34,7 +34,7 @@ export function SelectPhrasesScreen({
       {(contents) => (
         <>
           {reselectedPhraseId ? (
-            <CancelHeader title={title} />
+            <CancelHeader title={t("phrases.detail.selectAgain")} />
           ) : (
             <BackHeader title={title}>{doneButton}</BackHeader>
           )}

@@ -20,14 +20,18 @@ export function NoticeBanner({
   const colors = useThemeColors();
   const backgroundColor =
     tone === "warning" ? tintColor(colors.highlight, 0.4) : tintColor(colors.primary, 0.1);
-  const bannerActions = actions.map(({ label, onPress }) => ({
-    label,
-    onPress: () => onPress(),
-    textColor: colors.textPrimary,
-    labelStyle: typography.pill,
-    style: styles.action,
-    contentStyle: styles.actionContent,
-  }));
+  const bannerActions = actions.map(({ label, onPress }, index) => {
+    const isPrimary = index === actions.length - 1;
+    return {
+      label,
+      onPress: () => onPress(),
+      buttonColor: isPrimary ? colors.primary : undefined,
+      textColor: isPrimary ? colors.onPrimary : colors.textPrimary,
+      labelStyle: typography.pill,
+      style: styles.action,
+      contentStyle: styles.actionContent,
+    };
+  });
 
   return (
     <Banner
@@ -46,6 +50,11 @@ const styles = StyleSheet.create({
   banner: { borderRadius: radius.menu },
   // Negative margins cancel Paper's own, which suit a full-width banner.
   content: { marginTop: -spacing.md, marginBottom: -spacing.xs },
-  action: { marginTop: -spacing.md, marginBottom: 0, marginRight: spacing.xs },
-  actionContent: { minHeight: size.touchTarget },
+  action: {
+    marginTop: -spacing.xs,
+    marginBottom: spacing.md,
+    marginRight: spacing.sm,
+    borderRadius: radius.round,
+  },
+  actionContent: { minHeight: size.touchTarget, paddingHorizontal: spacing.sm },
 });

@@ -13,6 +13,7 @@ interface OptionRowProps {
   detail?: string | null;
   leading?: ReactNode;
   isChecked: boolean;
+  hasDivider?: boolean;
   onPress: () => void;
 }
 
@@ -22,12 +23,13 @@ export function OptionRow({
   detail,
   leading,
   isChecked,
+  hasDivider = true,
   onPress,
 }: OptionRowProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable role={role} aria-label={label} aria-checked={isChecked} onPress={onPress}>
-      <View style={styles.row}>
+      <View style={[styles.row, hasDivider && styles.divided]}>
         {leading}
         <View style={styles.texts}>
           <AppText numberOfLines={2}>{label}</AppText>
@@ -51,8 +53,7 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: 46,
     marginHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.divider,
   },
+  divided: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.divider },
   texts: { flex: 1 },
 }));

@@ -56,5 +56,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radius.round,
   },
-  selected: { backgroundColor: colors.raisedSurface, boxShadow: shadow.low },
+  selected: { backgroundColor: colors.selectedSegment, boxShadow: shadow.low },
 }));

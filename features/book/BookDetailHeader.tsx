@@ -15,9 +15,9 @@ import type { BookContents } from "./useBookContents";
 
 function requestSourceHandling(
   t: TFunction,
-  { book, pages, phraseCount }: BookContents,
+  { pages, phraseCount }: BookContents,
 ): Promise<"unlink" | "delete" | null> {
-  const title = t("books.delete.title", { title: book.title });
+  const title = t("books.delete.title");
   if (pages.length === 0 && phraseCount === 0) {
     return requestChoice({
       title,

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
 import { Button } from "@/components/primitives/Button";
+import { IconTile } from "@/components/shared/IconTile";
 import { OptionRow } from "@/components/shared/OptionRow";
 import { SearchField } from "@/components/shared/SearchField";
 import { SheetTitle } from "@/components/shared/SheetBody";
@@ -40,6 +41,7 @@ export function BookOptions({ bookId, onSelect, onNewBook }: BookOptionsProps): 
           <OptionRow
             role="radio"
             label={t("books.selector.none")}
+            leading={<IconTile icon="documents-outline" size={30} />}
             isChecked={bookId === null}
             onPress={() => onSelect(null)}
           />

@@ -68,7 +68,7 @@ export function BookSearchView({
       <BookSearchResults search={search} onChoose={chooseMutation.run} />
       <BottomBar>
         <Button
-          variant={search.status === "offline" ? "primary" : "secondary"}
+          variant={["offline", "noMatch"].includes(search.status) ? "primary" : "secondary"}
           label={t("books.search.enterManually")}
           onPress={() => navigation.navigate("BookForm", { returnRoute })}
         />

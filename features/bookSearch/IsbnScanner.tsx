@@ -1,12 +1,12 @@
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
 
 import { LiveText } from "@/components/primitives/LiveText";
 import { BottomInset } from "@/components/shared/BottomInset";
 import { parseIsbn } from "@/domain/book/parseIsbn";
 import { useServices } from "@/provider/ServicesContext";
-import { spacing } from "@/theme";
+import { createStylesHook, radius, spacing } from "@/theme";
 
 interface IsbnScannerProps {
   onScan: (isbn: string) => void;
@@ -15,6 +15,7 @@ interface IsbnScannerProps {
 
 export function IsbnScanner({ onScan, onError }: IsbnScannerProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { CameraPreview, haptics } = useServices();
   const [hasReadOtherBarcode, setHasReadOtherBarcode] = useState(false);
   // The camera reports the same barcode on every frame.
@@ -31,7 +32,10 @@ export function IsbnScanner({ onScan, onError }: IsbnScannerProps): ReactElement
 
   return (
     <>
-      <CameraPreview onBarcode={handleBarcode} onError={onError} style={styles.preview} />
+      <View style={styles.preview}>
+        <CameraPreview onBarcode={handleBarcode} onError={onError} style={styles.preview} />
+        <View style={styles.target} />
+      </View>
       <LiveText isCentered style={styles.hint}>
         {hasReadOtherBarcode ? t("books.scanner.notIsbn") : t("books.scanner.hint")}
       </LiveText>
@@ -40,7 +44,17 @@ export function IsbnScanner({ onScan, onError }: IsbnScannerProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({
-  preview: { flex: 1 },
+const useStyles = createStylesHook((colors) => ({
+  preview: { flex: 1, justifyContent: "center" },
+  target: {
+    position: "absolute",
+    alignSelf: "center",
+    width: 260,
+    height: 190,
+    borderWidth: 2,
+    borderRadius: radius.field,
+    borderColor: colors.marker,
+    pointerEvents: "none",
+  },
   hint: { minHeight: 72, paddingHorizontal: spacing.xl, paddingTop: spacing.xl },
-});
+}));

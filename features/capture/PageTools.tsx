@@ -23,6 +23,8 @@ export function PageTools({
   const { t } = useTranslation();
   const colors = useThemeColors();
   const lastStatus = draft.pages.at(-1)?.ocrStatus;
+  const hasNoText = lastStatus === "empty" || lastStatus === "failed";
+  const hint = hasNoText ? t("capture.editor.noTextHint") : t("capture.editor.hint");
 
   return (
     <View style={styles.tools}>
@@ -30,7 +32,7 @@ export function PageTools({
         <View style={styles.status}>
           {isRecognizing && <ActivityIndicator color={colors.primary} />}
           <LiveText variant="metadata" color="textTertiary" style={styles.statusText}>
-            {isRecognizing ? t("capture.editor.recognizing") : t("capture.editor.hint")}
+            {isRecognizing ? t("capture.editor.recognizing") : hint}
           </LiveText>
         </View>
         <View style={styles.pills}>
@@ -71,15 +73,13 @@ export function PageTools({
           />
         )}
       </View>
-      {(lastStatus === "empty" || lastStatus === "failed") && (
-        <NoticeBanner tone="warning" message={t("capture.editor.noText")} />
-      )}
+      {hasNoText && <NoticeBanner tone="warning" message={t("capture.editor.noText")} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: { gap: spacing.md },
+  tools: { gap: spacing.sm },
   status: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: spacing.xl },
   statusText: { flexShrink: 1 },
   pills: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },

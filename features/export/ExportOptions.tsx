@@ -1,17 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/primitives/AppText";
 import { Button } from "@/components/primitives/Button";
-import type { IconName } from "@/components/primitives/Icon";
+import { Icon, type IconName } from "@/components/primitives/Icon";
 import { BottomBar } from "@/components/shared/BottomBar";
-import { IconTile } from "@/components/shared/IconTile";
 import { OptionRow } from "@/components/shared/OptionRow";
+import { RowGroup } from "@/components/shared/RowGroup";
 import { StatusView } from "@/components/shared/StatusView";
 import { EXPORT_FORMATS, type ExportFormat } from "@/domain/export/types";
 import { BookCover } from "@/features/book/BookCover";
-import { spacing } from "@/theme";
 
 import type { ExportSummary } from "./useExportSummary";
 
@@ -51,19 +49,20 @@ export function ExportOptions({
         title={t(book ? "export.options.bookTitle" : "export.options.libraryTitle")}
         message={t("export.options.message", { count: phraseCount })}
       >
-        <View role="radiogroup" style={styles.formats}>
+        <RowGroup>
           {EXPORT_FORMATS.map((format) => (
             <OptionRow
               key={format}
               role="radio"
-              leading={<IconTile icon={FORMAT_ICONS[format]} />}
+              leading={<Icon name={FORMAT_ICONS[format]} color="primary" />}
               label={t(`export.formats.${format}.name`)}
               detail={t(`export.formats.${format}.detail`)}
+              hasDivider={format !== EXPORT_FORMATS.at(-1)}
               isChecked={format === selectedFormat}
               onPress={() => onSelectFormat(format)}
             />
           ))}
-        </View>
+        </RowGroup>
         <AppText variant="smallBody" color="textTertiary" isCentered>
           {t("export.options.notBackup")}
         </AppText>
@@ -74,8 +73,3 @@ export function ExportOptions({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Cancels the rows' own side margins, which suit a full-width sheet.
-  formats: { marginHorizontal: -spacing.lg, marginBottom: spacing.sm },
-});

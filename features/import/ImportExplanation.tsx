@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/primitives/Button";
+import { Icon } from "@/components/primitives/Icon";
 import { BottomBar } from "@/components/shared/BottomBar";
-import { IconTile } from "@/components/shared/IconTile";
 import { ListRow } from "@/components/shared/ListRow";
+import { RowGroup } from "@/components/shared/RowGroup";
 import { StatusView } from "@/components/shared/StatusView";
-import { spacing } from "@/theme";
 
 interface ImportExplanationProps {
   onChooseFile: () => void;
@@ -22,19 +21,19 @@ export function ImportExplanation({ onChooseFile }: ImportExplanationProps): Rea
         title={t("import.explanation.title")}
         message={t("import.explanation.message")}
       >
-        <View style={styles.formats}>
+        <RowGroup>
           <ListRow
-            leading={<IconTile icon="reader-outline" />}
+            leading={<Icon name="reader-outline" color="primary" />}
             title={t("import.explanation.kindle.title")}
             subtitle={t("import.explanation.kindle.steps")}
           />
           <ListRow
-            leading={<IconTile icon="grid-outline" />}
+            leading={<Icon name="grid-outline" color="primary" />}
             title={t("import.explanation.csv.title")}
             subtitle={t("import.explanation.csv.steps")}
             hasDivider={false}
           />
-        </View>
+        </RowGroup>
       </StatusView>
       <BottomBar>
         <Button label={t("import.explanation.chooseFile")} onPress={onChooseFile} />
@@ -42,7 +41,3 @@ export function ImportExplanation({ onChooseFile }: ImportExplanationProps): Rea
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  formats: { marginHorizontal: -spacing.sm },
-});

@@ -39,7 +39,7 @@ export function ImportSummary({ plan }: ImportSummaryProps): ReactElement {
       </AppText>
       <View style={styles.totals}>
         {totals.map(({ key, count }) => {
-          const label = t(`import.preview.counts.${key}`);
+          const label = t(`import.preview.counts.${key}`, { count });
           const value = count.toLocaleString(language);
           const accessibilityLabel = t("common.labelWithValue", { label, value });
           return (

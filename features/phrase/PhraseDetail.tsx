@@ -33,7 +33,7 @@ export function PhraseDetail({ phrase, source }: PhraseDetailProps): ReactElemen
 
   /** A long phrase or a small phone puts the source text below the edge of the screen. */
   function scrollToSourceOnce(): void {
-    const hasContext = phrase.rangeValid && phrase.end - phrase.start < source.text.length;
+    const hasContext = source.text !== phrase.text;
     if (hasContext && !hasScrolledRef.current)
       scrollRef.current?.scrollToEnd({ animated: isAnimated });
     hasScrolledRef.current = true;

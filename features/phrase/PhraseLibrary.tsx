@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/primitives/Button";
+import { AddButton } from "@/components/shared/AddButton";
 import { PageIllustration } from "@/components/shared/PageIllustration";
 import { StatusView } from "@/components/shared/StatusView";
 import { countPhrases } from "@/database/queries/phrases";
@@ -16,7 +17,7 @@ import { usePhraseFilter } from "./usePhraseFilter";
 import { usePhraseSelection } from "./usePhraseSelection";
 
 /** The Phrases tab. Search and filters appear with the first phrase. */
-export function PhraseLibrary(): ReactElement {
+export function PhraseLibrary({ onAddPage }: { onAddPage: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const countQuery = useLibraryQuery(["phraseCount"], countPhrases);
@@ -40,6 +41,7 @@ export function PhraseLibrary(): ReactElement {
           )
         }
       </QueryView>
+      {!selection.isActive && <AddButton label={t("capture.addPage")} onPress={onAddPage} />}
     </>
   );
 }

@@ -10,10 +10,10 @@ import type { SourceFields } from "@/domain/source/types";
 import { BookSelector } from "@/features/book/BookSelector";
 import { useRootNavigation } from "@/features/shell/useRootNavigation";
 import type { BookSelectorRoute } from "@/navigation/types";
-import { spacing } from "@/theme";
+import { spacing, typography } from "@/theme";
 
 /** Small enough for the whole field to fit above the keyboard. */
-const TEXT_FIELD_WINDOW_RATIO = 0.33;
+const TEXT_FIELD_WINDOW_RATIO = 0.35;
 
 interface SourceFormFieldsProps {
   control: Control<SourceFields>;
@@ -36,6 +36,8 @@ export function SourceFormFields({
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const window = useWindowDimensions();
+  const lineHeight = typography.reading.lineHeight * window.fontScale;
+  const textLineCount = Math.floor((window.height * TEXT_FIELD_WINDOW_RATIO) / lineHeight);
   const { field: bookField } = useController({ control, name: "bookId" });
   const { errors } = useFormState({ control, name: "pageLabel" });
 
@@ -58,7 +60,7 @@ export function SourceFormFields({
         placeholder={t("sources.form.textPlaceholder")}
         maxLength={MAX_LENGTH.sourceText}
         requiredMessage={hasImage ? undefined : t("sources.form.textRequired")}
-        multilineHeight={Math.round(window.height * TEXT_FIELD_WINDOW_RATIO)}
+        multilineHeight={spacing.md + textLineCount * lineHeight}
         textVariant="reading"
       />
       <View style={styles.row}>
@@ -83,14 +85,18 @@ export function SourceFormFields({
           style={styles.pageLabel}
         />
       </View>
-      <FieldError message={errors.pageLabel?.message} />
+      {errors.pageLabel && (
+        <View style={styles.pageLabelError}>
+          <FieldError message={errors.pageLabel.message} />
+        </View>
+      )}
       <FormField
         control={control}
         name="comment"
         label={t("sources.form.comment")}
         placeholder={t("common.optional")}
         maxLength={MAX_LENGTH.comment}
-        multilineHeight={76}
+        multilineHeight={84}
       />
     </>
   );
@@ -100,4 +106,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md },
   book: { flex: 1 },
   pageLabel: { width: 108 },
+  pageLabelError: { alignItems: "flex-end", marginTop: -spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import ReorderableList, { reorderItems } from "react-native-reorderable-list";
 
 import { ADD_BUTTON_CLEARANCE } from "@/components/shared/AddButton";
@@ -9,6 +10,7 @@ import { useRootNavigation } from "@/features/shell/useRootNavigation";
 import { useServices } from "@/provider/ServicesContext";
 import { requestConfirmation } from "@/stores/dialogStore";
 import { updatePhraseFilter } from "@/stores/phraseFilterStore";
+import { createStylesHook } from "@/theme";
 
 import { RestoreDefaultsButton } from "./RestoreDefaultsButton";
 import { removeTag, reorderTags } from "./tagOperations";
@@ -21,6 +23,7 @@ interface TagListProps {
 
 export function TagList({ storedTags, onEdit }: TagListProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useRootNavigation();
   const { haptics } = useServices();
   const reorderMutation = useLibraryMutation(reorderTags);
@@ -57,6 +60,7 @@ export function TagList({ storedTags, onEdit }: TagListProps): ReactElement {
   return (
     <ReorderableList
       data={tags}
+      style={styles.list}
       keyExtractor={(tag) => tag.id}
       onReorder={({ from, to }) => moveTag(from, to)}
       contentContainerStyle={ADD_BUTTON_CLEARANCE}
@@ -74,3 +78,7 @@ export function TagList({ storedTags, onEdit }: TagListProps): ReactElement {
     />
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  list: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.divider },
+}));

@@ -53,6 +53,7 @@ export function TagPicker({
         initialNumToRender={20}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
+        onLayout={() => listRef.current?.flashScrollIndicators()}
         onContentSizeChange={scrollToNewTag}
         renderItem={({ item: tag }) => (
           <OptionRow

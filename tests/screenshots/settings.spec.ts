@@ -7,6 +7,7 @@ import {
   getVisibleText,
   pickFile,
   pressButton,
+  pressMenuItem,
   pressText,
 } from "@/tests/support/pageActions";
 
@@ -36,6 +37,13 @@ test("backup and restore", async ({ page, t, saveScreenshot }) => {
   await saveScreenshot("backup-result");
   await pressButton(page, t("common.done"));
 
+  // Without a deleted phrase, the preview would have no change to list.
+  await page.reload();
+  await pressText(page, /^Most of what looks sudden/);
+  await pressMenuItem(page, t("common.moreActions"), t("common.delete"));
+  await pressButton(page, t("common.delete"));
+  await page.getByRole("searchbox").waitFor();
+  await openSettings(page, t);
   await pressText(page, t("settings.library.restore"));
   await saveScreenshot("restore");
   await pickFile(page, t("backup.restore.chooseFile"), createTextFile("Not a backup."));

@@ -7,6 +7,7 @@ export const size = {
   touchTarget: 44,
   button: 52,
   header: 54,
+  tabBar: 56,
   addButton: 56,
   maxContentWidth: 600,
 } as const;
