@@ -3,8 +3,20 @@ import { eq } from "drizzle-orm";
 
 import { books, phrases, phraseTags, sources, tags } from "@/database/schema";
 import type { Library } from "@/features/library/types";
-import { openBookCommentForm, openBookForm, openNoteForm, openPhrase, openPhraseTextForm, openSource, openTagForm } from "@/tests/support/openScreens";
-import { renderAppWithFailures, SOURCE_TEXT, WRITE_ERROR } from "@/tests/support/renderAppWithFailures";
+import {
+  openBookCommentForm,
+  openBookForm,
+  openNoteForm,
+  openPhrase,
+  openPhraseTextForm,
+  openSource,
+  openTagForm,
+} from "@/tests/support/openScreens";
+import {
+  renderAppWithFailures,
+  SOURCE_TEXT,
+  WRITE_ERROR,
+} from "@/tests/support/renderAppWithFailures";
 import { waitForStoredValue } from "@/tests/support/waitForStoredValue";
 import { readSnapshot } from "@/tests/support/readSnapshot";
 import { openTab, pressButton, pressControl, typeText } from "@/tests/support/userActions";

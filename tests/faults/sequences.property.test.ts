@@ -23,17 +23,20 @@ const sequence = fc.array(
   { minLength: 12, maxLength: 12 },
 );
 
-test.each([7, 8, 9])("each operation of random sequence %d happens entirely or not at all", async (seed) => {
-  const property = fc.asyncProperty(fc.boolean(), sequence, async (hasDraft, steps) => {
-    let device = await seedDevice({ hasDraft });
-    for (const [stepIndex, step] of steps.entries()) {
-      const operation = await createOperation(device, step);
-      if (!operation) continue;
-      const label = `stepIndex=${stepIndex}: ${step.operationName}`;
-      device = (await labelFailure(label, checkOperation(device, operation))).device;
-      advanceClock();
-    }
-  });
+test.each([7, 8, 9])(
+  "each operation of random sequence %d happens entirely or not at all",
+  async (seed) => {
+    const property = fc.asyncProperty(fc.boolean(), sequence, async (hasDraft, steps) => {
+      let device = await seedDevice({ hasDraft });
+      for (const [stepIndex, step] of steps.entries()) {
+        const operation = await createOperation(device, step);
+        if (!operation) continue;
+        const label = `stepIndex=${stepIndex}: ${step.operationName}`;
+        device = (await labelFailure(label, checkOperation(device, operation))).device;
+        advanceClock();
+      }
+    });
 
-  await fc.assert(property, { ...PARAMETERS, seed });
-});
+    await fc.assert(property, { ...PARAMETERS, seed });
+  },
+);
