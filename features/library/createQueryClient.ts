@@ -9,7 +9,6 @@ export function createQueryClient(): QueryClient {
       // The data is local and changes only through this app's writes, which invalidate it.
       // Dropping unused results means that a screen never opens on outdated rows.
       queries: { networkMode: "always", retry: false, staleTime: Infinity, gcTime: 0 },
-      mutations: { networkMode: "always", gcTime: 0 },
     },
   });
 }

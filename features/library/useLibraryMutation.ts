@@ -1,5 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { showErrorToast } from "@/stores/toastStore";
@@ -31,31 +30,27 @@ export function useLibraryMutation<Input, Result>(
   const { t } = useTranslation();
   const library = useLibrary();
   const invalidateLibrary = useInvalidateLibrary();
-  // A second tap can arrive before React renders `isPending`.
+  const [isRunning, setIsRunning] = useState(false);
+  // A second tap can arrive before React renders `isRunning`.
   const isRunningRef = useRef(false);
-
-  const mutation = useMutation({
-    mutationFn: (input: Input) => operation(library, input),
-    onSuccess: (result) => onSuccess?.(result),
-    onError: (error) => {
-      const message = errorMessage ?? t("common.writeError");
-      showErrorToast(isStorageFullError(error) ? t("common.storageFull") : message);
-    },
-    onSettled: () => {
-      isRunningRef.current = false;
-    },
-  });
 
   async function runUnlessPending(input: Input): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
+    setIsRunning(true);
     try {
-      await mutation.mutateAsync(input);
-      if (refreshesQueries) await invalidateLibrary();
-    } catch {
-      // onError has told the user.
+      const result = await operation(library, input);
+      onSuccess?.(result);
+    } catch (error) {
+      const message = errorMessage ?? t("common.writeError");
+      showErrorToast(isStorageFullError(error) ? t("common.storageFull") : message);
+      return;
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
     }
+    if (refreshesQueries) await invalidateLibrary();
   }
 
-  return { run: runUnlessPending, isRunning: mutation.isPending };
+  return { run: runUnlessPending, isRunning };
 }
