@@ -99,6 +99,17 @@ export const phrases = sqliteTable(
   ],
 );
 
+/**
+ * Triggers on `phrases` and `sources` maintain this, and a book with no phrases may have no row.
+ * A migration that rebuilds either table drops its triggers, and must create them again.
+ */
+export const bookPhraseCounts = sqliteTable("book_phrase_counts", {
+  bookId: text()
+    .primaryKey()
+    .references(() => books.id, { onDelete: "cascade" }),
+  phraseCount: integer().notNull(),
+});
+
 export const tags = sqliteTable(
   "tags",
   {
@@ -160,3 +171,9 @@ export const settings = sqliteTable(
   },
   (table) => [check("settings_single_row", sql`${table.id} = 1`)],
 );
+
+/** Images whose replacement has committed, but has not yet been renamed to `fileName`. */
+export const imageReplacements = sqliteTable("image_replacements", {
+  fileName: text().primaryKey(),
+  stagedFileName: text().notNull(),
+});

@@ -36,7 +36,6 @@ export interface ImageStore {
   getTotalByteCount(): Promise<number>;
   readBytes(fileName: string): Promise<Uint8Array>;
   writeBytes(fileName: string, bytes: Uint8Array): Promise<void>;
-  copyFile(fileName: string, copyFileName: string): Promise<void>;
   renameFile(fileName: string, newFileName: string): Promise<void>;
   /** Does nothing when the file is absent. */
   deleteFile(fileName: string): Promise<void>;

@@ -6,12 +6,24 @@ import type { QueryHandle } from "@/database/types";
 
 import { ROW_BATCH_SIZE, type BatchListener, type HandlePair } from "./transfer";
 
-/** Derived from the schema, so that a new table or column is backed up with no change here. */
-export const LIBRARY_TABLES: readonly SQLiteTable[] = Object.values(schema);
+/**
+ * Parents come before their children, so that the backup's own triggers fill `bookPhraseCounts`.
+ * `imageReplacements` is left out because it describes this phone's files.
+ */
+export const COPIED_TABLES: readonly SQLiteTable[] = [
+  schema.books,
+  schema.sources,
+  schema.sourceSearchTexts,
+  schema.phrases,
+  schema.tags,
+  schema.phraseTags,
+  schema.drafts,
+  schema.settings,
+];
 
 export async function countAllRows(handle: QueryHandle): Promise<number> {
   let rowCount = 0;
-  for (const table of LIBRARY_TABLES) rowCount += await handle.$count(table);
+  for (const table of COPIED_TABLES) rowCount += await handle.$count(table);
   return rowCount;
 }
 
@@ -44,5 +56,5 @@ async function copyTable(
 }
 
 export async function copyTables(handles: HandlePair, onBatch: BatchListener): Promise<void> {
-  for (const table of LIBRARY_TABLES) await copyTable(handles, table, onBatch);
+  for (const table of COPIED_TABLES) await copyTable(handles, table, onBatch);
 }

@@ -27,14 +27,12 @@ export const backupImages = sqliteTable("backup_images", {
   bytes: binary().notNull(),
 });
 
-/** Foreign keys are left off, so that tables can be copied in any order. */
 export async function createBackupSchema(connection: SqlConnection): Promise<void> {
   await connection.executeScript(
     `PRAGMA page_size = ${PAGE_BYTE_COUNT}; ${TEMPORARY_FILE_PRAGMAS}`,
   );
   await applyMigrations(connection);
   await connection.executeScript(`
-    PRAGMA foreign_keys = OFF;
     PRAGMA application_id = ${BACKUP_APPLICATION_ID};
     CREATE TABLE backup_images (fileName text PRIMARY KEY NOT NULL, bytes blob NOT NULL);
   `);

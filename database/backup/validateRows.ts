@@ -10,7 +10,7 @@ import { InvalidBackupError } from "@/domain/backup/InvalidBackupError";
 import { OCR_STATUSES } from "@/domain/source/types";
 import { normalizeTagName } from "@/domain/tag/normalizeTagName";
 
-import { LIBRARY_TABLES } from "./copyTables";
+import { COPIED_TABLES } from "./copyTables";
 import { backupImages } from "./format";
 import { listBackupFileNames } from "./images";
 
@@ -55,7 +55,7 @@ function hasDeclaredType(column: SQLiteColumn): SQL {
 }
 
 async function validateColumnTypes(backup: QueryHandle): Promise<void> {
-  for (const table of [...LIBRARY_TABLES, backupImages]) {
+  for (const table of [...COPIED_TABLES, backupImages]) {
     const violations = Object.values(getTableColumns(table)).map(
       (column) => sql`(${column} is not null and not (${hasDeclaredType(column)}))`,
     );

@@ -1,6 +1,6 @@
-import { eq, sql, type SQL } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
-import { books, phrases, sources } from "@/database/schema";
+import { bookPhraseCounts, books } from "@/database/schema";
 import type { Book, QueryHandle } from "@/database/types";
 import { createTitleComparator } from "@/domain/book/createTitleComparator";
 import type { Language } from "@/domain/settings/types";
@@ -41,19 +41,21 @@ export async function listBooksWithCounts(
   handle: QueryHandle,
   language: Language,
 ): Promise<BookWithCount[]> {
-  const phraseCount = countPhrasesOfBook(handle, books.id);
-  const rows = await handle.select({ ...bookSummaryColumns, phraseCount }).from(books);
+  const phraseCount = sql<number>`coalesce(${bookPhraseCounts.phraseCount}, 0)`;
+  const rows = await handle
+    .select({ ...bookSummaryColumns, phraseCount })
+    .from(books)
+    .leftJoin(bookPhraseCounts, eq(bookPhraseCounts.bookId, books.id));
   const compareTitles = createTitleComparator(language);
   return rows.sort((first, second) => compareTitles(first.title, second.title));
 }
 
-/** The result can be awaited, or selected as a subquery. */
-export function countPhrasesOfBook(
-  handle: QueryHandle,
-  bookId: string | typeof books.id,
-): SQL<number> & Promise<number> {
-  const phrasesWithSources = sql`${phrases} join ${sources} on ${eq(sources.id, phrases.sourceId)}`;
-  return handle.$count(phrasesWithSources, eq(sources.bookId, bookId));
+export async function countPhrasesOfBook(handle: QueryHandle, bookId: string): Promise<number> {
+  const [row] = await handle
+    .select()
+    .from(bookPhraseCounts)
+    .where(eq(bookPhraseCounts.bookId, bookId));
+  return row?.phraseCount ?? 0;
 }
 
 export async function updateBook(

@@ -30,10 +30,6 @@ export async function openImageStore(): Promise<ImageStore> {
     cacheFile(fileName, bytes);
   }
 
-  async function copyFile(fileName: string, copyFileName: string): Promise<void> {
-    await writeBytes(copyFileName, await readBytes(fileName));
-  }
-
   async function deleteFile(fileName: string): Promise<void> {
     await del(fileName, objectStore);
     files.delete(fileName);
@@ -47,7 +43,6 @@ export async function openImageStore(): Promise<ImageStore> {
     getUri,
     readBytes,
     writeBytes,
-    copyFile,
     deleteFile,
     getDisplaySource: (fileName) => ({ uri: getUri(fileName), cacheKey: getUri(fileName) }),
     hasFile: async (fileName) => files.has(fileName),
@@ -55,7 +50,7 @@ export async function openImageStore(): Promise<ImageStore> {
     getTotalByteCount: async () =>
       [...files.values()].reduce((sum, { blob }) => sum + blob.size, 0),
     async renameFile(fileName, newFileName) {
-      await copyFile(fileName, newFileName);
+      await writeBytes(newFileName, await readBytes(fileName));
       await deleteFile(fileName);
     },
     async importTemporaryFile(temporaryUri, fileName) {

@@ -84,11 +84,9 @@ export function restoreBackup(
   backupDatabase: Database,
   reportProgress: ReportProgress,
 ): Promise<ContentCounts> {
-  return runImageTransaction(library.imageStore, (images) =>
-    backupDatabase.runQuery((backup) =>
-      library.database.runTransaction((local) =>
-        restoreContent(library, { local, backup }, images, reportProgress),
-      ),
+  return backupDatabase.runQuery((backup) =>
+    runImageTransaction(library, (local, images) =>
+      restoreContent(library, { local, backup }, images, reportProgress),
     ),
   );
 }

@@ -4,7 +4,7 @@ import type { Book } from "@/database/types";
 import { getBookMatchKey } from "@/domain/book/getBookMatchKey";
 import { getThumbnailFileName } from "@/domain/imageFileNames";
 import { sanitizeOptionalText, sanitizeText } from "@/domain/text/sanitizeText";
-import { runImageTransaction, type ImageTransaction } from "@/features/library/runImageTransaction";
+import { runImageTransaction } from "@/features/library/runImageTransaction";
 import type { Library } from "@/features/library/types";
 
 const MAX_COVER_LONG_EDGE = 600;
@@ -21,37 +21,15 @@ export interface BookFields {
   cover: CoverChoice;
 }
 
-/** Returns the book's `thumbnailPath`. */
-async function storeCover(
+/** Returns the temporary URI of a new cover, or null when there is none to store. */
+async function prepareCover(
   { imageStore, imageProcessor }: Library,
-  images: ImageTransaction,
   cover: CoverChoice,
-  fileName: string,
 ): Promise<string | null> {
-  switch (cover.kind) {
-    case "stored":
-      return cover.fileName;
-    case "none":
-      images.deleteOnSuccess([fileName]);
-      return null;
-    case "photo":
-      await images.importTemporaryFile(
-        await imageProcessor.prepareImage(cover.uri, MAX_COVER_LONG_EDGE),
-        fileName,
-      );
-      return fileName;
-    case "remote":
-      try {
-        await images.importTemporaryFile(
-          await imageStore.downloadTemporaryFile(cover.uri),
-          fileName,
-        );
-        return fileName;
-      } catch {
-        // The book still saves, with a typeset cover.
-        return null;
-      }
-  }
+  if (cover.kind === "photo") return imageProcessor.prepareImage(cover.uri, MAX_COVER_LONG_EDGE);
+  // After a failed download the book still saves, with a typeset cover.
+  if (cover.kind === "remote") return imageStore.downloadTemporaryFile(cover.uri).catch(() => null);
+  return null;
 }
 
 /** Creates a book, or updates the one with `bookId`. Returns the book's id. */
@@ -60,19 +38,21 @@ export async function saveBook(
   { bookId, externalId, cover, ...fields }: BookFields & { bookId?: string; externalId?: string },
 ): Promise<string> {
   const id = bookId ?? library.generateId();
-  await runImageTransaction(library.imageStore, async (images) => {
-    const values = {
-      title: sanitizeText(fields.title).trim(),
-      author: sanitizeOptionalText(fields.author),
-      publisher: sanitizeOptionalText(fields.publisher),
-      thumbnailPath: await storeCover(library, images, cover, getThumbnailFileName(id)),
-      updatedAt: Date.now(),
-    };
-    await library.database.runTransaction((handle) =>
-      bookId
-        ? updateBook(handle, id, values)
-        : insertBooks(handle, [{ ...values, id, externalId, createdAt: values.updatedAt }]),
-    );
+  const coverUri = await prepareCover(library, cover);
+  const coverFileName = cover.kind === "stored" ? cover.fileName : getThumbnailFileName(id);
+  const hasCover = coverUri !== null || cover.kind === "stored";
+  const values = {
+    title: sanitizeText(fields.title).trim(),
+    author: sanitizeOptionalText(fields.author),
+    publisher: sanitizeOptionalText(fields.publisher),
+    thumbnailPath: hasCover ? coverFileName : null,
+    updatedAt: Date.now(),
+  };
+  await runImageTransaction(library, async (handle, images) => {
+    if (coverUri) await images.importTemporaryFile(coverUri, coverFileName);
+    if (!hasCover) images.deleteOnSuccess([coverFileName]);
+    if (bookId) await updateBook(handle, id, values);
+    else await insertBooks(handle, [{ ...values, id, externalId, createdAt: values.updatedAt }]);
   });
   return id;
 }
@@ -102,15 +82,14 @@ export function saveBookComment(
 }
 
 export function removeBook(
-  { database, imageStore }: Library,
+  library: Library,
   { bookId, sourceHandling }: { bookId: string; sourceHandling: "unlink" | "delete" },
 ): Promise<void> {
-  return runImageTransaction(imageStore, (images) =>
-    database.runTransaction(async (handle) => {
-      if (sourceHandling === "delete")
-        images.deleteOnSuccess(await deleteSourcesOfBook(handle, bookId));
-      await deleteBook(handle, bookId);
-      images.deleteOnSuccess([getThumbnailFileName(bookId)]);
-    }),
-  );
+  return runImageTransaction(library, async (handle, images) => {
+    if (sourceHandling === "delete") {
+      images.deleteOnSuccess(await deleteSourcesOfBook(handle, bookId));
+    }
+    await deleteBook(handle, bookId);
+    images.deleteOnSuccess([getThumbnailFileName(bookId)]);
+  });
 }

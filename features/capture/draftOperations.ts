@@ -36,14 +36,14 @@ async function buildEmptyDraft(
 
 /** Stores `temporaryUri` as the image of the draft's last page, and then the draft. */
 function storeLastPageImage(
-  { database, imageStore }: Library,
+  library: Library,
   draft: Draft,
   temporaryUri: string,
   writeDraft: DraftWriter,
 ): Promise<void> {
-  return runImageTransaction(imageStore, async (images) => {
+  return runImageTransaction(library, async (handle, images) => {
     await images.importTemporaryFile(temporaryUri, getLastPage(draft).imagePath);
-    await database.runTransaction((handle) => writeDraft(handle, draft));
+    await writeDraft(handle, draft);
   });
 }
 
@@ -108,8 +108,8 @@ export async function rotateLastPage(library: Library, draft: Draft): Promise<Dr
 
 export function removeLastPage(library: Library, draft: Draft): Promise<Draft> {
   const nextDraft = dropLastPage(draft);
-  return runImageTransaction(library.imageStore, async (images) => {
-    await saveDraft(library, nextDraft);
+  return runImageTransaction(library, async (handle, images) => {
+    await updateDraft(handle, nextDraft);
     images.deleteOnSuccess([getLastPage(draft).imagePath]);
     return nextDraft;
   });
@@ -119,9 +119,9 @@ export function saveDraft({ database }: Library, draft: Draft): Promise<void> {
   return database.runTransaction((handle) => updateDraft(handle, draft));
 }
 
-export function discardDraft({ database, imageStore }: Library, draft: Draft): Promise<void> {
-  return runImageTransaction(imageStore, async (images) => {
-    await database.runTransaction((handle) => deleteDraft(handle, draft.id));
+export function discardDraft(library: Library, draft: Draft): Promise<void> {
+  return runImageTransaction(library, async (handle, images) => {
+    await deleteDraft(handle, draft.id);
     images.deleteOnSuccess(draft.pages.map((page) => page.imagePath));
   });
 }

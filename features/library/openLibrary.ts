@@ -6,6 +6,7 @@ import { getSettings, insertSettingsIfAbsent, updateSettings } from "@/database/
 import { appendMissingDefaultTags } from "@/database/queries/tags";
 import type { DefaultTagNames } from "@/domain/tag/defaultTags";
 
+import { applyImageReplacements } from "./applyImageReplacements";
 import type { Library, LibraryServices } from "./types";
 
 function seedDefaults(library: Library, defaultTagNames: DefaultTagNames): Promise<void> {
@@ -17,7 +18,9 @@ function seedDefaults(library: Library, defaultTagNames: DefaultTagNames): Promi
   });
 }
 
-async function deleteOrphanImages({ database, imageStore }: Library): Promise<void> {
+/** Finishes committed replacements first, because no row refers to their staged files. */
+async function repairImageDirectory({ database, imageStore }: Library): Promise<void> {
+  await database.runTransaction((handle) => applyImageReplacements(handle, imageStore));
   const referencedFileNames = new Set(await database.runQuery(listReferencedFileNames));
   for (const fileName of await imageStore.listFileNames()) {
     if (!referencedFileNames.has(fileName)) await imageStore.deleteFile(fileName);
@@ -38,8 +41,8 @@ export async function openLibrary(
     await seedDefaults(library, defaultTagNames);
 
     // A database that was just created refers to nothing, so it is no evidence of orphans.
-    // A failed sweep must not lock the user out; it runs again at the next start.
-    if (previousVersion > 0) await deleteOrphanImages(library).catch(() => undefined);
+    // A failed repair must not lock the user out; it runs again at the next start.
+    if (previousVersion > 0) await repairImageDirectory(library).catch(() => undefined);
     return library;
   } catch (error) {
     await connection.close().catch(() => undefined);

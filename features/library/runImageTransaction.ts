@@ -1,4 +1,8 @@
-import type { ImageStore } from "@/services/types";
+import { insertImageReplacement } from "@/database/queries/imageReplacements";
+import type { QueryHandle } from "@/database/types";
+
+import { applyImageReplacements } from "./applyImageReplacements";
+import type { Library } from "./types";
 
 export interface ImageTransaction {
   importTemporaryFile(temporaryUri: string, fileName: string): Promise<void>;
@@ -6,54 +10,65 @@ export interface ImageTransaction {
   deleteOnSuccess(fileNames: readonly string[]): void;
 }
 
-type CleanupStep = () => Promise<void>;
-
-/** A failed step leaves at most an orphan file, which the next start-up deletes. */
-async function runCleanupSteps(steps: readonly CleanupStep[]): Promise<void> {
-  for (const step of steps) await step().catch(() => undefined);
+/** A failure leaves an orphan file, which the next start-up deletes. */
+async function deleteFiles({ imageStore }: Library, fileNames: readonly string[]): Promise<void> {
+  for (const fileName of fileNames) await imageStore.deleteFile(fileName).catch(() => undefined);
 }
 
 /**
- * Keeps image files consistent with the database transaction inside `operation`.
- * If `operation` rejects, its new files are deleted and the files that it replaced are restored.
- * Deletions wait until it has succeeded.
+ * Runs `operation` in one transaction over rows and image files. No stored image changes before
+ * the commit: a replacement is staged under another name, and a deletion waits. A crash therefore
+ * leaves either orphan files or committed replacements, and the next start-up handles both.
  */
 export async function runImageTransaction<Result>(
-  imageStore: ImageStore,
-  operation: (images: ImageTransaction) => Promise<Result>,
+  library: Library,
+  operation: (handle: QueryHandle, images: ImageTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const successSteps: CleanupStep[] = [];
-  const failureSteps: CleanupStep[] = [];
+  const { database, generateId, imageStore } = library;
+  const createdFileNames: string[] = [];
+  let obsoleteFileNames: string[] = [];
+  let hasReplacements = false;
 
-  async function prepareWrite(fileName: string): Promise<void> {
-    if (await imageStore.hasFile(fileName)) {
-      const rollbackFileName = `${fileName}.rollback`;
-      await imageStore.copyFile(fileName, rollbackFileName);
-      successSteps.push(() => imageStore.deleteFile(rollbackFileName));
-      failureSteps.push(() => imageStore.renameFile(rollbackFileName, fileName));
-    } else {
-      failureSteps.push(() => imageStore.deleteFile(fileName));
+  /** Returns the name to write the new content of `fileName` under. */
+  async function prepareWrite(handle: QueryHandle, fileName: string): Promise<string> {
+    if (!(await imageStore.hasFile(fileName))) {
+      createdFileNames.push(fileName);
+      return fileName;
     }
+    const stagedFileName = `${generateId()}.staged`;
+    await insertImageReplacement(handle, { fileName, stagedFileName });
+    createdFileNames.push(stagedFileName);
+    hasReplacements = true;
+    return stagedFileName;
   }
 
-  try {
-    const result = await operation({
+  async function runOperation(handle: QueryHandle): Promise<Result> {
+    // An earlier replacement that is still pending would later overwrite this operation's image.
+    await applyImageReplacements(handle, imageStore);
+    return operation(handle, {
       async importTemporaryFile(temporaryUri, fileName) {
-        await prepareWrite(fileName);
-        await imageStore.importTemporaryFile(temporaryUri, fileName);
+        await imageStore.importTemporaryFile(temporaryUri, await prepareWrite(handle, fileName));
       },
       async writeBytes(fileName, bytes) {
-        await prepareWrite(fileName);
-        await imageStore.writeBytes(fileName, bytes);
+        await imageStore.writeBytes(await prepareWrite(handle, fileName), bytes);
       },
       deleteOnSuccess(fileNames) {
-        for (const fileName of fileNames) successSteps.push(() => imageStore.deleteFile(fileName));
+        obsoleteFileNames = obsoleteFileNames.concat(fileNames);
       },
     });
-    await runCleanupSteps(successSteps);
-    return result;
-  } catch (error) {
-    await runCleanupSteps(failureSteps);
-    throw error;
   }
+
+  const result = await database.runTransaction(runOperation).catch(async (error: unknown) => {
+    await deleteFiles(library, createdFileNames);
+    throw error;
+  });
+
+  // The operation has committed, so it succeeds even if start-up has to finish these steps.
+  if (hasReplacements) {
+    await database
+      .runTransaction((handle) => applyImageReplacements(handle, imageStore))
+      .catch(() => undefined);
+  }
+  await deleteFiles(library, obsoleteFileNames);
+  return result;
 }

@@ -63,10 +63,8 @@ export function saveSource(
   });
 }
 
-export function removeSource({ database, imageStore }: Library, sourceId: string): Promise<void> {
-  return runImageTransaction(imageStore, async (images) => {
-    images.deleteOnSuccess(
-      await database.runTransaction((handle) => deleteSource(handle, sourceId)),
-    );
+export function removeSource(library: Library, sourceId: string): Promise<void> {
+  return runImageTransaction(library, async (handle, images) => {
+    images.deleteOnSuccess(await deleteSource(handle, sourceId));
   });
 }

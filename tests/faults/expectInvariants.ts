@@ -19,6 +19,16 @@ function expectCurrentSearchTexts({ phrases, sources, sourceSearchTexts }: Table
   );
 }
 
+function expectCurrentPhraseCounts({ bookPhraseCounts, books, phrases, sources }: Tables) {
+  const phraseBookIds = phrases.map(
+    ({ sourceId }) => sources.find((source) => source.id === sourceId)?.bookId,
+  );
+  for (const { id } of books) {
+    const storedCount = bookPhraseCounts.find(({ bookId }) => bookId === id)?.phraseCount ?? 0;
+    expect(storedCount).toBe(phraseBookIds.filter((bookId) => bookId === id).length);
+  }
+}
+
 function expectNoDanglingIds({ books, phraseTags, phrases, sources, tags }: Tables) {
   const storedIds = new Set([...books, ...sources, ...phrases, ...tags].map((row) => row.id));
   const referencedIds = [
@@ -43,6 +53,7 @@ function expectNoMissingOrOrphanFiles({ tables, images }: DeviceState) {
 export function expectInvariants(state: DeviceState) {
   expectRangesToMatchAnchors(state.tables);
   expectCurrentSearchTexts(state.tables);
+  expectCurrentPhraseCounts(state.tables);
   expectNoDanglingIds(state.tables);
   expectNoMissingOrOrphanFiles(state);
 }

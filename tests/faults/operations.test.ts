@@ -1,3 +1,8 @@
+import assert from "node:assert/strict";
+
+import { SIDEWAYS_PREFIX } from "@/tests/support/createTestLibrary";
+import { seedDraft } from "@/tests/support/seedDraft";
+
 import { checkOperation } from "./checkOperation";
 import { Device } from "./Device";
 import { createOperation, OPERATION_NAMES } from "./operations/createOperation";
@@ -16,6 +21,22 @@ describe("with a fault at each SQL statement and file operation", () => {
 
     expect(after).not.toEqual(before);
   });
+
+  test.each(["retake the last page", "rotate the last page"])(
+    "“%s” changes a recognised page's image and text together",
+    async (operationName) => {
+      const device = new Device();
+      await seedDraft(await device.startApp(), `${SIDEWAYS_PREFIX}Rain came in from the west.`);
+      const input = { operationName, rowIndex: 0, text: TEXTS[0] };
+      const operation = await createOperation(device, input);
+      assert.ok(operation);
+
+      const { before, after } = await checkOperation(device, operation);
+
+      expect(after.images).not.toEqual(before.images);
+      expect(after.tables).not.toEqual(before.tables);
+    },
+  );
 
   test("a restore replaces an untouched library entirely or not at all", async () => {
     const device = new Device();

@@ -2,6 +2,8 @@ import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
+import { MIGRATIONS } from "@/database/migrations";
+import { listBooksWithCounts } from "@/database/queries/books";
 import { searchPhrases } from "@/database/queries/searchPhrases";
 import type { Library } from "@/features/library/types";
 import { restoreBackupFile } from "@/tests/support/backupFiles";
@@ -10,24 +12,27 @@ import { openNodeConnection } from "@/tests/support/openNodeConnection";
 import { readSnapshot } from "@/tests/support/readSnapshot";
 import { writeTemporaryFile } from "@/tests/support/temporaryFiles";
 
-import expected from "./v1/expected.json";
+import expected from "./expected.json";
 
-// The files in v1/ stand for what users already have, so they are never regenerated.
+/** Each directory holds the same content as users already have it, so none is ever regenerated. */
+const VERSIONS = MIGRATIONS.map((_migration, index) => `v${index + 1}`);
 
 const EXPECTED_FILE_NAMES = Object.keys(expected.imageHashes);
 
-async function openStoredLibrary() {
-  const bytes = readFileSync(path.join(__dirname, "v1", "library.db"));
-  const services = createLibraryServices(openNodeConnection(writeTemporaryFile("v1.db", bytes)));
+async function openStoredLibrary(version: string) {
+  const bytes = readFileSync(path.join(__dirname, version, "library.db"));
+  const services = createLibraryServices(
+    openNodeConnection(writeTemporaryFile("library.db", bytes)),
+  );
   for (const fileName of EXPECTED_FILE_NAMES) {
     await services.imageStore.writeBytes(fileName, Buffer.from(fileName));
   }
   return createTestLibrary(services);
 }
 
-async function restoreStoredBackup() {
+async function restoreStoredBackup(version: string) {
   const library = await createTestLibrary();
-  await restoreBackupFile(library, path.join(__dirname, "v1", "backup.keepline"));
+  await restoreBackupFile(library, path.join(__dirname, version, "backup.keepline"));
   return library;
 }
 
@@ -36,10 +41,12 @@ async function countResults({ database }: Library, query: string, includesSource
   return (await database.runQuery((handle) => searchPhrases(handle, filter))).results.length;
 }
 
-describe.each([
-  ["library", openStoredLibrary],
-  ["backup", restoreStoredBackup],
-])("a version 1 %s", (_kind, loadLibrary) => {
+describe.each(
+  VERSIONS.flatMap((version) => [
+    { name: `${version} library`, loadLibrary: () => openStoredLibrary(version) },
+    { name: `${version} backup`, loadLibrary: () => restoreStoredBackup(version) },
+  ]),
+)("a $name", ({ loadLibrary }) => {
   test("opens with every row", async () => {
     const { tables } = await readSnapshot(await loadLibrary());
 
@@ -53,6 +60,14 @@ describe.each([
     expect(await imageStore.listFileNames()).toEqual(EXPECTED_FILE_NAMES);
   });
 
+  test("has each book's phrase count", async () => {
+    const { database } = await loadLibrary();
+
+    const books = await database.runQuery((handle) => listBooksWithCounts(handle, "en"));
+
+    expect(books.map((book) => book.phraseCount)).toEqual([2, 1]);
+  });
+
   test("can be searched by phrase text", async () => {
     expect(await countResults(await loadLibrary(), "ぱん")).toBe(1);
   });
@@ -62,8 +77,8 @@ describe.each([
   });
 });
 
-test("a version 1 backup restores each image byte for byte", async () => {
-  const { imageStore } = await restoreStoredBackup();
+test.each(VERSIONS)("a %s backup restores each image byte for byte", async (version) => {
+  const { imageStore } = await restoreStoredBackup(version);
 
   for (const [fileName, expectedHash] of Object.entries(expected.imageHashes)) {
     const bytes = await imageStore.readBytes(fileName);

@@ -47,10 +47,6 @@ export class FakeImageStore implements ImageStore {
     this.files.set(this.getUri(fileName), Uint8Array.from(bytes));
   }
 
-  async copyFile(fileName: string, copyFileName: string): Promise<void> {
-    this.files.set(this.getUri(copyFileName), this.getBytes(this.getUri(fileName)));
-  }
-
   async renameFile(fileName: string, newFileName: string): Promise<void> {
     this.moveFile(this.getUri(fileName), newFileName);
   }

@@ -55,15 +55,6 @@ test("a short write rejects and keeps only the previous file", async () => {
   expect(listFilesRecursively(Paths.document)).toEqual(["page.jpg"]);
 });
 
-test("copyFile keeps the original", async () => {
-  const imageStore = await createStoreWithPage();
-
-  await imageStore.copyFile("page.jpg", "copy.jpg");
-
-  expect(await imageStore.readBytes("copy.jpg")).toEqual(OLD_BYTES);
-  expect(await imageStore.hasFile("page.jpg")).toBe(true);
-});
-
 test("renameFile replaces its target", async () => {
   const imageStore = await createStoreWithPage();
   await imageStore.writeBytes("retake.jpg", NEW_BYTES);

@@ -58,11 +58,6 @@ export function createImageStore({ downloadTimeoutMs }: { downloadTimeoutMs: num
       displaySources.delete(fileName);
     },
 
-    async copyFile(fileName, copyFileName) {
-      await writeImageFile(copyFileName, (stagedFile) => getImageFile(fileName).copy(stagedFile));
-      displaySources.delete(copyFileName);
-    },
-
     async renameFile(fileName, newFileName) {
       replaceImageFile(newFileName, getImageFile(fileName));
       displaySources.delete(fileName);
