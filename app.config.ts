@@ -48,6 +48,7 @@ const config: ExpoConfig = {
         dark: { image: "./assets/icon/dark.png", backgroundColor: "#18191A" },
       },
     ],
+    "./plugins/withFontScaleHandling",
     "./plugins/withIcloudBackupExclusion",
     "./plugins/withoutMlKitMetrics",
   ],

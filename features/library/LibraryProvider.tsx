@@ -2,25 +2,20 @@ import { skipToken, useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from "react";
 
 import { getSettings } from "@/database/queries/settings";
-import { resolveLanguage } from "@/domain/settings/resolveLanguage";
-import { STRINGS_BY_LANGUAGE } from "@/i18n/createI18n";
 import { PreferencesProvider } from "@/provider/PreferencesProvider";
 import { useServices } from "@/provider/ServicesContext";
 
 import { LIBRARY_QUERY_KEY } from "./createQueryClient";
 import { LibraryContext } from "./LibraryContext";
 import { OpenErrorView } from "./OpenErrorView";
-import { openLibrary } from "./openLibrary";
+import { openLibraryOnce } from "./openLibraryOnce";
 
 /** Opens the library behind the splash screen, then shows `children` or why it failed. */
 export function LibraryProvider({ children }: PropsWithChildren): ReactElement {
   const services = useServices();
   const libraryQuery = useQuery({
     queryKey: ["openLibrary"],
-    queryFn: () => {
-      const language = resolveLanguage("system", services.getSystemLanguageTags());
-      return openLibrary(services, STRINGS_BY_LANGUAGE[language].tags.defaultNames);
-    },
+    queryFn: () => openLibraryOnce(services),
   });
   const library = libraryQuery.data;
   const settingsQuery = useQuery({

@@ -35,18 +35,21 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   const manifestPath = path.join(projectDirectory, "app/src/main/AndroidManifest.xml");
   const document = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(document);
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow(document);
   const permissions = document.manifest["uses-permission"] ?? [];
   const components = [...(application.service ?? []), ...(application.receiver ?? [])];
 
   assert.deepEqual(
     {
       allowBackup: application.$["android:allowBackup"],
+      handlesFontScale: activity.$["android:configChanges"]?.includes("fontScale"),
       requestedPermissions: getUnqualifiedNames(permissions.filter((entry) => !isRemoved(entry))),
       removedPermissions: getUnqualifiedNames(permissions.filter(isRemoved)),
       removedComponents: getUnqualifiedNames(components.filter(isRemoved)),
     },
     {
       allowBackup: "false",
+      handlesFontScale: true,
       requestedPermissions: REQUESTED_PERMISSIONS,
       removedPermissions: REMOVED_PERMISSIONS,
       removedComponents: REMOVED_COMPONENTS,

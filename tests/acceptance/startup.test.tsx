@@ -83,3 +83,14 @@ test("a render error shows a recovery screen that leads back to the library", as
   expect(await screen.findByText("Salt keeps.")).toBeOnTheScreen();
   consoleError.mockRestore();
 });
+
+test("a recreated Android activity reuses the open library", async () => {
+  const services = createTestServices();
+  const openConnection = jest.spyOn(services, "openConnection");
+  await startApp(services);
+
+  screen.unmount();
+  await startApp(services);
+
+  expect(openConnection).toHaveBeenCalledTimes(1);
+});

@@ -14,11 +14,11 @@ export async function startApp(services: TestServices) {
   await screen.findByLabelText(/^(Tags|タグ)$/, { includeHiddenElements: true });
 }
 
-/** A phone moves an app to the background before it kills it. */
+/** A phone moves an app to the background before it kills it. A new process has new services. */
 export async function restartApp(services: TestServices) {
   await changeAppState("background");
   screen.unmount();
-  await startApp(services);
+  await startApp({ ...services });
 }
 
 /** Renders the real app. `prepare` seeds the library and configures the fakes first. */
