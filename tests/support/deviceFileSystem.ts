@@ -3,6 +3,15 @@ import { Directory, File, Paths } from "expo-file-system";
 // The preset's randomUUID returns undefined. Import this module before the adapter under test.
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 
+// The preset's legacy module is not connected to its in-memory file system.
+jest.mock("expo-file-system/legacy", () => ({
+  readDirectoryAsync: async (uri: string) => mockListNames(uri),
+}));
+
+function mockListNames(directoryUri: string): string[] {
+  return new Directory(directoryUri).list().map((entry) => entry.name);
+}
+
 /** Empties the in-memory file system that expo-file-system provides under jest-expo. */
 export function resetDeviceFileSystem(): void {
   jest.restoreAllMocks();

@@ -13,3 +13,8 @@ export function assertCompleteCopy(copy: File | undefined, expectedByteCount: nu
     );
   }
 }
+
+/** For a native write that runs out of space without reporting it. */
+export function createStorageFullError(detail: string): Error {
+  return new Error(`ENOSPC (No space left on device): ${detail}`);
+}

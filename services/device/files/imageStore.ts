@@ -1,9 +1,11 @@
 import { File } from "expo-file-system";
+import { readDirectoryAsync } from "expo-file-system/legacy";
 import { Platform } from "react-native";
 
 import type { ImageStore } from "@/services/types";
 
 import { downloadJpeg } from "./downloadJpeg";
+import { createStorageFullError } from "./fileErrors";
 import {
   getImageDirectory,
   getImageFile,
@@ -27,9 +29,7 @@ function writeAllBytes(file: File, bytes: Uint8Array): void {
   file.write(bytes);
   // Android calls write(2) once, which returns a short count instead of failing as the disk fills.
   if (file.size !== bytes.length) {
-    throw new Error(
-      `ENOSPC (No space left on device): wrote ${file.size} of ${bytes.length} bytes`,
-    );
+    throw createStorageFullError(`wrote ${file.size} of ${bytes.length} bytes`);
   }
 }
 
@@ -48,8 +48,8 @@ export function createImageStore({ downloadTimeoutMs }: { downloadTimeoutMs: num
     },
 
     hasFile: async (fileName) => getImageFile(fileName).exists,
-    // `list` would parse a URL and create a native object for each file; `info` is one call.
-    listFileNames: async () => getImageDirectory().info().files ?? [],
+    // `Directory.list` creates a native object for each file, and `info` reads each file's size.
+    listFileNames: () => readDirectoryAsync(getImageDirectory().uri),
     getTotalByteCount: async () => getImageDirectory().size ?? 0,
     readBytes: async (fileName) => getImageFile(fileName).bytes(),
 

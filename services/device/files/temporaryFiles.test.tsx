@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 
 import {
   createExternalDirectory,
@@ -6,7 +6,7 @@ import {
   writeTextFile,
 } from "@/tests/support/deviceFileSystem";
 
-import { createTemporaryFile, deleteTemporaryFile } from "./temporaryFiles";
+import { clearTemporaryFiles, createTemporaryFile, deleteTemporaryFile } from "./temporaryFiles";
 
 beforeEach(resetDeviceFileSystem);
 
@@ -39,3 +39,16 @@ test.each([
 
   expect(file.exists).toBe(true);
 });
+
+test.each(["Camera", "ImagePicker", "ImageManipulator"])(
+  "clearTemporaryFiles deletes a photo in the cache's %s directory",
+  (directoryName) => {
+    const directory = new Directory(Paths.cache, directoryName);
+    directory.create();
+    const file = writeTextFile(directory, "photo.jpg", "pixels");
+
+    clearTemporaryFiles();
+
+    expect(file.exists).toBe(false);
+  },
+);

@@ -1,6 +1,9 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 
+/** Where Expo's modules write photos in the cache. An original can contain GPS coordinates. */
+const PHOTO_DIRECTORY_NAMES = ["Camera", "ImageManipulator", "ImagePicker"];
+
 function getTemporaryRoot(): Directory {
   return new Directory(Paths.cache, "temporary");
 }
@@ -29,7 +32,8 @@ export function deleteTemporaryFile(temporaryUri: string): void {
   }
 }
 
-/** Removes what an interrupted backup, restore or export left behind. */
+/** Removes what an interrupted capture, backup, restore or export left behind. */
 export function clearTemporaryFiles(): void {
   deleteIgnoringErrors(getTemporaryRoot());
+  for (const name of PHOTO_DIRECTORY_NAMES) deleteIgnoringErrors(new Directory(Paths.cache, name));
 }
