@@ -20,6 +20,11 @@ export function insertPhrases(
   return insertRows(handle, phrases, rows);
 }
 
+export async function getPhrase(handle: QueryHandle, phraseId: string): Promise<Phrase | null> {
+  const [phrase] = await handle.select().from(phrases).where(eq(phrases.id, phraseId));
+  return phrase ?? null;
+}
+
 export async function countPhrases(handle: QueryHandle): Promise<number> {
   return handle.$count(phrases);
 }

@@ -1,7 +1,8 @@
-import { deleteBook, insertBooks, listBooks, updateBook } from "@/database/queries/books";
+import { deleteBook, getBook, insertBooks, listBooks, updateBook } from "@/database/queries/books";
 import { deleteSourcesOfBook } from "@/database/queries/sources";
 import type { Book } from "@/database/types";
 import { getBookMatchKey } from "@/domain/book/getBookMatchKey";
+import { hasChanges } from "@/domain/hasChanges";
 import { getThumbnailFileName } from "@/domain/imageFileNames";
 import { sanitizeOptionalText, sanitizeText } from "@/domain/text/sanitizeText";
 import { runImageTransaction } from "@/features/library/runImageTransaction";
@@ -46,13 +47,16 @@ export async function saveBook(
     author: sanitizeOptionalText(fields.author),
     publisher: sanitizeOptionalText(fields.publisher),
     thumbnailPath: hasCover ? coverFileName : null,
-    updatedAt: Date.now(),
   };
+  const updatedAt = Date.now();
   await runImageTransaction(library, async (handle, images) => {
     if (coverUri) await images.importTemporaryFile(coverUri, coverFileName);
     if (!hasCover) images.deleteOnSuccess([coverFileName]);
-    if (bookId) await updateBook(handle, id, values);
-    else await insertBooks(handle, [{ ...values, id, externalId, createdAt: values.updatedAt }]);
+    if (!bookId) {
+      await insertBooks(handle, [{ ...values, id, externalId, createdAt: updatedAt, updatedAt }]);
+    } else if (coverUri || hasChanges(await getBook(handle, id), values)) {
+      await updateBook(handle, id, { ...values, updatedAt });
+    }
   });
   return id;
 }
@@ -77,8 +81,11 @@ export function saveBookComment(
   { database }: Library,
   { bookId, comment }: { bookId: string; comment: string },
 ): Promise<void> {
-  const changes = { comment: sanitizeOptionalText(comment), updatedAt: Date.now() };
-  return database.runTransaction((handle) => updateBook(handle, bookId, changes));
+  const changes = { comment: sanitizeOptionalText(comment) };
+  return database.runTransaction(async (handle) => {
+    if (!hasChanges(await getBook(handle, bookId), changes)) return;
+    await updateBook(handle, bookId, { ...changes, updatedAt: Date.now() });
+  });
 }
 
 export function removeBook(

@@ -1,7 +1,8 @@
-import { deletePhrases, insertPhrases, updatePhrases } from "@/database/queries/phrases";
+import { deletePhrases, getPhrase, insertPhrases, updatePhrases } from "@/database/queries/phrases";
 import { linkTags, listSharedTagIds, unlinkTags } from "@/database/queries/phraseTags";
 import { getSource } from "@/database/queries/sources";
 import type { Phrase, QueryHandle } from "@/database/types";
+import { hasChanges } from "@/domain/hasChanges";
 import { sanitizeOptionalText, sanitizeText } from "@/domain/text/sanitizeText";
 import { trimRange } from "@/domain/text/trimRange";
 import type { TextRange } from "@/domain/text/types";
@@ -28,6 +29,15 @@ async function readSelection(
   return { ...trimmedRange, text, anchorText: text, rangeValid: true };
 }
 
+async function editPhrase(
+  handle: QueryHandle,
+  phraseId: string,
+  changes: Partial<Phrase>,
+): Promise<void> {
+  if (!hasChanges(await getPhrase(handle, phraseId), changes)) return;
+  await updatePhrases(handle, [phraseId], { ...changes, updatedAt: Date.now() });
+}
+
 /** Returns the new phrase's id. */
 export function createPhrase(
   { database, generateId }: Library,
@@ -49,8 +59,7 @@ export function reselectPhrase(
   { phraseId, ...selection }: SourceSelection & { phraseId: string },
 ): Promise<void> {
   return database.runTransaction(async (handle) => {
-    const fields = await readSelection(handle, selection);
-    await updatePhrases(handle, [phraseId], { ...fields, updatedAt: Date.now() });
+    await editPhrase(handle, phraseId, await readSelection(handle, selection));
   });
 }
 
@@ -58,16 +67,16 @@ export function savePhraseText(
   { database }: Library,
   { phraseId, text }: { phraseId: string; text: string },
 ): Promise<void> {
-  const changes = { text: sanitizeText(text).trim(), updatedAt: Date.now() };
-  return database.runTransaction((handle) => updatePhrases(handle, [phraseId], changes));
+  const changes = { text: sanitizeText(text).trim() };
+  return database.runTransaction((handle) => editPhrase(handle, phraseId, changes));
 }
 
 export function savePhraseNote(
   { database }: Library,
   { phraseId, note }: { phraseId: string; note: string },
 ): Promise<void> {
-  const changes = { note: sanitizeOptionalText(note), updatedAt: Date.now() };
-  return database.runTransaction((handle) => updatePhrases(handle, [phraseId], changes));
+  const changes = { note: sanitizeOptionalText(note) };
+  return database.runTransaction((handle) => editPhrase(handle, phraseId, changes));
 }
 
 /** Makes `tagIds` the tags that all the phrases share. A tag that only some have is kept. */

@@ -2,6 +2,7 @@ import { deleteDraft } from "@/database/queries/drafts";
 import { updateSettings } from "@/database/queries/settings";
 import { deleteSource, getSource, insertSources, updateSource } from "@/database/queries/sources";
 import type { Source } from "@/database/types";
+import { hasChanges } from "@/domain/hasChanges";
 import { getOcrStatus } from "@/domain/source/draftPages";
 import type { CopyrightNotice, Draft, SourceFields } from "@/domain/source/types";
 import { sanitizeOptionalText, sanitizeText } from "@/domain/text/sanitizeText";
@@ -54,6 +55,7 @@ export function saveSource(
   return database.runTransaction(async (handle) => {
     const changes = sanitizeFields(fields);
     const source = await getSource(handle, sourceId);
+    if (!hasChanges(source, changes)) return { sourceId, copyrightNotice: null };
     // An imported source is deleted with its last phrase. Once the user has written in it, it stays.
     const isRewrittenImport =
       source?.kind === "imported" && (changes.text !== source.text || changes.comment !== null);
