@@ -5,7 +5,7 @@ import {
   applyRecognition,
   getOcrStatus,
   hasEditedText,
-  hasEditsSinceLastPage,
+  isLastPageEdited,
   rebuildText,
   resetLastPage,
 } from "./draftPages";
@@ -72,11 +72,24 @@ test("resetLastPage keeps a page label that the user corrected", () => {
 test("an edit to an earlier page is at risk only when the whole text is rebuilt", () => {
   const draft = applyRecognition(addPendingPage({ ...ONE_PAGE_DRAFT, text: "Edited." }), NEXT_PAGE);
 
-  expect([hasEditsSinceLastPage(draft), hasEditedText(draft)]).toEqual([false, true]);
+  expect([isLastPageEdited(draft), hasEditedText(draft)]).toEqual([false, true]);
 });
 
 test("rebuildText back to prose gives the original draft", () => {
   const draft = applyRecognition(addPendingPage(ONE_PAGE_DRAFT), NEXT_PAGE);
 
   expect(rebuildText(rebuildText(draft, true), false)).toEqual(draft);
+});
+
+describe("after a correction to an earlier page", () => {
+  const twoPageDraft = applyRecognition(addPendingPage(ONE_PAGE_DRAFT), NEXT_PAGE);
+  const draft = { ...twoPageDraft, text: twoPageDraft.text.replace("carts", "wagons") };
+
+  test("resetLastPage keeps the correction", () => {
+    expect(resetLastPage(draft).text).toBe(ONE_PAGE_DRAFT.text.replace("carts", "wagons"));
+  });
+
+  test("isLastPageEdited is false", () => {
+    expect(isLastPageEdited(draft)).toBe(false);
+  });
 });

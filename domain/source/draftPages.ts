@@ -66,6 +66,18 @@ export function applyRecognition(draft: Draft, ocrPage: OcrPage | null): Draft {
   };
 }
 
+/** The text before the last page's, with its corrections. Null if the last page's was edited. */
+function getTextBeforeLastPage(draft: Draft): string | null {
+  const page = getLastPage(draft);
+  const uneditedText = appendPageText(page.precedingText, page, draft.keepsLineBreaks);
+  if (draft.text === uneditedText) return page.precedingText;
+  // Joining a word across the page break removes its hyphen from `precedingText`.
+  if (!uneditedText.startsWith(page.precedingText)) return null;
+  const pageText = uneditedText.slice(page.precedingText.length);
+  if (!draft.text.endsWith(pageText)) return null;
+  return draft.text.slice(0, draft.text.length - pageText.length);
+}
+
 /** Takes back what the last page contributed, so that its image can be recognised again. */
 export function resetLastPage(draft: Draft): Draft {
   const page = getLastPage(draft);
@@ -73,7 +85,7 @@ export function resetLastPage(draft: Draft): Draft {
   return {
     ...draft,
     pages: replaceLastPage(draft, { ...page, ocrStatus: "pending", ocrPage: null }),
-    text: page.precedingText,
+    text: getTextBeforeLastPage(draft) ?? page.precedingText,
     pageLabel: isLabelEdited ? draft.pageLabel : page.precedingPageLabel,
   };
 }
@@ -83,9 +95,8 @@ export function dropLastPage(draft: Draft): Draft {
 }
 
 /** Whether `resetLastPage` would lose typing. */
-export function hasEditsSinceLastPage(draft: Draft): boolean {
-  const page = getLastPage(draft);
-  return draft.text !== appendPageText(page.precedingText, page, draft.keepsLineBreaks);
+export function isLastPageEdited(draft: Draft): boolean {
+  return getTextBeforeLastPage(draft) === null;
 }
 
 /** Replaces the text with that of all pages, as prose or line by line. */

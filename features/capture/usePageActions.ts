@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { hasEditedText, hasEditsSinceLastPage, rebuildText } from "@/domain/source/draftPages";
+import { hasEditedText, isLastPageEdited, rebuildText } from "@/domain/source/draftPages";
 import type { Draft } from "@/domain/source/types";
 import type { Library } from "@/features/library/types";
 import { useLibraryMutation } from "@/features/library/useLibraryMutation";
@@ -81,15 +81,15 @@ export function usePageActions(
     isStoringImage: imageChangeMutation.isRunning,
     addNextPage: () => requestPhoto("nextPage"),
     async rotatePage() {
-      if (await confirmReplacement(hasEditsSinceLastPage))
+      if (await confirmReplacement(isLastPageEdited))
         await imageChangeMutation.run({ purpose: "rotate" });
     },
     async removePage() {
-      if (hasEditsSinceLastPage(getCurrentDraft()) && !(await confirmDiscardEdits(t))) return;
+      if (isLastPageEdited(getCurrentDraft()) && !(await confirmDiscardEdits(t))) return;
       await imageChangeMutation.run({ purpose: "remove" });
     },
     async retakePage() {
-      if (await confirmReplacement(hasEditsSinceLastPage)) await requestPhoto("retake");
+      if (await confirmReplacement(isLastPageEdited)) await requestPhoto("retake");
     },
     async toggleLineBreaks() {
       if (await confirmReplacement(hasEditedText))
