@@ -11,12 +11,18 @@ import { useServices } from "@/provider/ServicesContext";
 import { appendDraftPage, createPhotoDraft } from "./draftOperations";
 import { resolveStoredDraft } from "./resolveStoredDraft";
 
-/** Whether the photo was meant as a retake is lost with the activity. Appending loses nothing. */
-async function storePendingPhoto(library: Library, photoUri: string): Promise<void> {
+/**
+ * Returns whether the photo became a page. Whether it was meant as a retake is lost with the
+ * activity, and appending loses nothing.
+ */
+async function storePendingPhoto(library: Library, photoUri: string): Promise<boolean> {
   const draft = await library.database.runQuery(getDraft);
-  if (!draft) await createPhotoDraft(library, { kind: "photo", photoUri });
-  // A draft cannot ask for a photo while a page is pending, so that one was picked for a cover.
-  else if (getOcrStatus(draft) !== "pending") await appendDraftPage(library, draft, photoUri);
+  const isCoverPhoto = draft && (draft.kind !== "photo" || getOcrStatus(draft) === "pending");
+  // Such a draft cannot open the picker, so the book form did, and that form is gone.
+  if (isCoverPhoto) await library.imageStore.deleteTemporaryFile(photoUri);
+  else if (draft) await appendDraftPage(library, draft, photoUri);
+  else await createPhotoDraft(library, { kind: "photo", photoUri });
+  return !isCoverPhoto;
 }
 
 /** At start-up, brings back the page that the user was adding when the app was killed. */
@@ -27,8 +33,8 @@ export function useDraftRecovery(): void {
 
   async function recoverDraft(library: Library): Promise<void> {
     const photoUri = await photoPicker.getPendingPhotoUri();
-    if (photoUri) await storePendingPhoto(library, photoUri);
-    if (photoUri || (await resolveStoredDraft(library, t)) === "resume") {
+    const hasNewPage = photoUri !== null && (await storePendingPhoto(library, photoUri));
+    if (hasNewPage || (await resolveStoredDraft(library, t)) === "resume") {
       navigation.navigate("SourceEditor", {});
     }
   }

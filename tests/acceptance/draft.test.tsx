@@ -77,6 +77,17 @@ test("a photo picked while Android had destroyed the activity opens in the edito
   expect(await screen.findByDisplayValue(PAGE_TEXT)).toBeOnTheScreen();
 });
 
+test("a cover photo picked while Android had destroyed the activity is not a page", async () => {
+  const { services } = await startTypedDraft();
+  const coverUri = services.imageStore.createTemporaryFile("TERN PRESS");
+  services.photoPicker.getPendingPhotoUri.mockResolvedValue(coverUri);
+  await restartApp(services);
+
+  await pressDialogButton("Resume");
+
+  expect(await screen.findByLabelText("Page text")).toHaveDisplayValue(PAGE_TEXT);
+});
+
 test("Cancel, then Keep editing, stays in the editor", async () => {
   await startTypedDraft();
 
