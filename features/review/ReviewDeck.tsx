@@ -14,20 +14,23 @@ import { ReviewCard } from "./ReviewCard";
 import { markPhraseReviewed } from "./reviewOperations";
 import { ReviewProgress } from "./ReviewProgress";
 
-function countReviewedToday(phrases: readonly PhraseItem[]): number {
-  return phrases.filter(({ lastReviewedAt }) => lastReviewedAt !== null && isToday(lastReviewedAt))
-    .length;
+function listIdsReviewedToday(phrases: readonly PhraseItem[]): string[] {
+  return phrases
+    .filter(({ lastReviewedAt }) => lastReviewedAt !== null && isToday(lastReviewedAt))
+    .map(({ id }) => id);
 }
 
 export function ReviewDeck({ phrases }: { phrases: readonly PhraseItem[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const [index, setIndex] = useState(() => countReviewedToday(phrases));
+  // Ids, not an index, because the user can delete phrases in the middle of a review.
+  const [reviewedIds, setReviewedIds] = useState(() => listIdsReviewedToday(phrases));
+  const index = phrases.findIndex(({ id }) => !reviewedIds.includes(id));
+  const phrase = phrases[index];
   const markReviewedMutation = useLibraryMutation(markPhraseReviewed, {
-    onSuccess: () => setIndex(index + 1),
+    onSuccess: () => phrase && setReviewedIds([...reviewedIds, phrase.id]),
     refreshesQueries: false,
   });
-  const phrase = phrases[index];
 
   if (!phrase) {
     return (
@@ -37,7 +40,7 @@ export function ReviewDeck({ phrases }: { phrases: readonly PhraseItem[] }): Rea
         message={t("review.finishedMessage")}
       >
         <Button label={t("common.done")} onPress={navigation.goBack} />
-        <Button variant="text" label={t("review.readAgain")} onPress={() => setIndex(0)} />
+        <Button variant="text" label={t("review.readAgain")} onPress={() => setReviewedIds([])} />
       </StatusView>
     );
   }

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { renderApp } from "@/tests/support/renderApp";
-import { seedPhrase } from "@/tests/support/seedLibrary";
-import { pressButton } from "@/tests/support/userActions";
+import { seedPhrase, seedSource } from "@/tests/support/seedLibrary";
+import { pressButton, pressDialogButton, pressMenuItem } from "@/tests/support/userActions";
 
 async function openReview() {
   await renderApp(async (library) => {
@@ -40,6 +40,24 @@ test("reopening the review continues where the user stopped", async () => {
   await pressButton("Today’s phrases");
 
   expect(await screen.findByText("2 of 2")).toBeOnTheScreen();
+});
+
+test("deleting the page of reviewed phrases does not skip the next phrase", async () => {
+  await renderApp(async (library) => {
+    const sourceId = await seedSource(library, { text: "Salt keeps. Tides turn." });
+    await seedPhrase(library, { text: "Salt keeps.", sourceId, lastReviewedAt: 1 });
+    await seedPhrase(library, { text: "Tides turn.", sourceId, lastReviewedAt: 2 });
+    await seedPhrase(library, { text: "Herons wait.", lastReviewedAt: 3 });
+  });
+  await pressButton("Today’s phrases");
+  await pressButton("Next");
+  await pressButton("Show in page");
+  await pressButton("Open page");
+
+  await pressMenuItem("More actions", "Delete page");
+  await pressDialogButton("Delete");
+
+  expect(await screen.findByText("1 of 1")).toBeOnTheScreen();
 });
 
 test("the last phrase leads to the finished state", async () => {
