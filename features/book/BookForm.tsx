@@ -32,7 +32,6 @@ export function BookForm({ initialFields, params }: BookFormProps): ReactElement
   const openChosenBook = useOpenChosenBook(returnRoute);
   const { control, handleSubmit, setValue, formState } = useForm({ defaultValues: initialFields });
   const [title, cover] = useWatch({ control, name: ["title", "cover"] });
-  const { allowLeave } = useLeaveConfirmation(formState.isDirty, () => confirmDiscardEdits(t));
 
   useEffect(() => {
     if (coverPhotoUri)
@@ -59,14 +58,18 @@ export function BookForm({ initialFields, params }: BookFormProps): ReactElement
 
   const saveMutation = useLibraryMutation(saveUnlessDuplicate, {
     onSuccess: (savedBookId) => {
-      // The user may have left during a slow cover download.
-      if (savedBookId === null || !navigation.isFocused()) return;
+      if (savedBookId === null) return;
       haptics.playFeedback("success");
       allowLeave();
       if (bookId) navigation.goBack();
       else openChosenBook(savedBookId);
     },
   });
+  // A save cannot be discarded, so the user stays until a slow cover download has ended.
+  const { allowLeave } = useLeaveConfirmation(
+    formState.isDirty || saveMutation.isRunning,
+    async () => !saveMutation.isRunning && confirmDiscardEdits(t),
+  );
 
   return (
     <FormLayout

@@ -17,7 +17,7 @@ interface MutationOptions<Result> {
 }
 
 interface LibraryMutation<Input> {
-  /** Never rejects. It does nothing while a call is running, so a double tap writes once. */
+  /** Resolves after a failure too. It does nothing while running, so a double tap writes once. */
   run: (input: Input) => Promise<void>;
   isRunning: boolean;
 }
@@ -38,9 +38,9 @@ export function useLibraryMutation<Input, Result>(
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
+    let result: Result;
     try {
-      const result = await operation(library, input);
-      onSuccess?.(result);
+      result = await operation(library, input);
     } catch (error) {
       const message = errorMessage ?? t("common.writeError");
       showErrorToast(isStorageFullError(error) ? t("common.storageFull") : message);
@@ -49,6 +49,7 @@ export function useLibraryMutation<Input, Result>(
       isRunningRef.current = false;
       setIsRunning(false);
     }
+    onSuccess?.(result);
     if (refreshesQueries) await invalidateLibrary();
   }
 

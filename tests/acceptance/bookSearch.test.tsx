@@ -171,3 +171,16 @@ test("the scanner keeps looking after a Japanese book's second barcode", async (
 
   expect(screen.getByText(/That barcode isn’t the ISBN/)).toBeOnTheScreen();
 });
+
+test("Cancel during the cover download does not offer to discard the save", async () => {
+  const { services } = await openBookSearch();
+  jest.spyOn(services.imageStore, "downloadTemporaryFile").mockReturnValue(new Promise(jest.fn()));
+  await choosePrideAndPrejudice();
+  await typeText("Title", "First Impressions");
+  await pressButton("Save book");
+
+  await pressButton("Cancel");
+
+  expect(screen.queryByText("Discard your changes?")).not.toBeOnTheScreen();
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("First Impressions");
+});
