@@ -26,6 +26,8 @@ const REPLACED_CHARACTER = new RegExp(`[${Object.keys(REPLACEMENTS).join("")}]`,
 /** NUL, the soft hyphen, zero-width characters and variation selectors. */
 const INVISIBLE_CHARACTER = /[\0\u00ad\u200b-\u200d\u2060\ufeff\ufe00-\ufe0f\u{e0100}-\u{e01ef}]/gu;
 const ACCENTED_LATIN_LETTER = /([a-z])[\u0300-\u036f]+/g;
+/** Any whitespace but a single space. Replacing those too would take most of the time. */
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
 const KATAKANA = /[ァ-ヶヽ]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
@@ -55,7 +57,7 @@ export function normalizeSearchText(text: string): string {
     .replace(ACCENTED_LATIN_LETTER, "$1")
     .replace(KATAKANA, convertToHiragana)
     .normalize("NFC")
-    .replace(/\s+/g, " ")
+    .replace(IRREGULAR_WHITESPACE, " ")
     .replace(SPACE_IN_JAPANESE, "")
     .trim();
 }
