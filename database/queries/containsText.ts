@@ -17,10 +17,11 @@ function matchesGlob(column: SQLiteColumn, substring: string): SQL {
 /** The suffix of `searchText` whose first character is rarest. */
 function findRareSuffix(searchText: string): string {
   const characters = [...searchText];
+  const lastStartIndex = characters.length - MIN_SUFFIX_LENGTH;
+  if (lastStartIndex <= 0) return searchText;
   const frequencyRanks = characters
-    .slice(0, 1 - MIN_SUFFIX_LENGTH)
+    .slice(0, lastStartIndex + 1)
     .map((character) => FREQUENT_CHARACTERS.indexOf(character));
-  if (frequencyRanks.length === 0) return searchText;
   return characters.slice(frequencyRanks.indexOf(Math.min(...frequencyRanks))).join("");
 }
 

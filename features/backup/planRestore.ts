@@ -7,7 +7,7 @@ import type { Draft } from "@/domain/source/types";
 import { STRINGS_BY_LANGUAGE } from "@/i18n/createI18n";
 
 export interface RestorePlan extends MergePlan {
-  /** True for an untouched library, whose tags and settings the backup's replace. */
+  /** True for an unmodified library, whose tags and settings the backup's replace. */
   isReplacement: boolean;
   /** The backup's draft, if the library lacks it and has no other. */
   addedDraft: Draft | null;

@@ -58,7 +58,7 @@ async function listPhraseTagNames() {
   return phrase?.tags.map((tag) => tag.name);
 }
 
-describe("an untouched library", () => {
+describe("an unmodified library", () => {
   test("is replaced, also when it was seeded in Japanese", async () => {
     const library = await openLibrary(createLibraryServices(), ja.tags.defaultNames);
     await deleteLifeTag(remote);

@@ -76,7 +76,7 @@ async function restoreContent(
 }
 
 /**
- * Replaces an untouched library with the backup, and merges the backup into any other.
+ * Replaces an unmodified library with the backup, and merges the backup into any other.
  * Returns what the library then holds. If it rejects, rows and images are as they were.
  */
 export function restoreBackup(

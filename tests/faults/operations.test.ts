@@ -38,7 +38,7 @@ describe("with a fault at each SQL statement and file operation", () => {
     },
   );
 
-  test("a restore replaces an untouched library entirely or not at all", async () => {
+  test("a restore replaces an unmodified library entirely or not at all", async () => {
     const device = new Device();
     device.backupPath = (await seedDevice({ hasDraft: true })).backupPath;
 
