@@ -1,8 +1,6 @@
-import { useState } from "react";
-
 import { useLibrary } from "@/features/library/LibraryContext";
 import { TaskCancelledError } from "@/features/task/taskControl";
-import { useLongTask } from "@/features/task/useLongTask";
+import { useTaskFlow, type RunningState } from "@/features/task/useTaskFlow";
 import { useServices } from "@/provider/ServicesContext";
 
 import { createBackup, type BackupResult } from "./createBackup";
@@ -14,36 +12,30 @@ type BackupState =
   | { step: "result"; result: BackupResult };
 
 interface BackupFlowControls {
-  state: BackupState | { step: "saving"; progress: number };
+  state: BackupState | RunningState<"saving">;
   startBackup: () => Promise<void>;
   cancelTask: () => void;
 }
 
 export function useBackupFlow(): BackupFlowControls {
   const library = useLibrary();
-  const { backupStore, filePicker, haptics } = useServices();
-  const { progress, runTask, cancelTask } = useLongTask();
-  const [state, setState] = useState<BackupState>({ step: "explanation" });
+  const { backupStore, filePicker } = useServices();
+  const { state, runTask, cancelTask } = useTaskFlow<BackupState, "saving">({
+    step: "explanation",
+  });
 
-  async function startBackup(): Promise<void> {
-    // The picker is part of the task, so that a double tap opens it once.
-    const outcome = await runTask(async (reportProgress) => {
-      const directory = await filePicker.pickDirectory();
-      if (!directory) throw new TaskCancelledError();
-      return createBackup(library, { backupStore, directory }, reportProgress);
+  function startBackup(): Promise<void> {
+    return runTask({
+      step: "saving",
+      async run(reportProgress) {
+        const directory = await filePicker.pickDirectory();
+        if (!directory) throw new TaskCancelledError();
+        const result = await createBackup(library, { backupStore, directory }, reportProgress);
+        return { step: "result", result };
+      },
+      getFailureState: (error) => ({ step: "failure", cause: getBackupFailure(error) }),
     });
-    if (outcome.status === "succeeded") {
-      haptics.playFeedback("success");
-      setState({ step: "result", result: outcome.result });
-    }
-    if (outcome.status === "failed") {
-      setState({ step: "failure", cause: getBackupFailure(outcome.error) });
-    }
   }
 
-  return {
-    state: progress === null ? state : { step: "saving", progress },
-    startBackup,
-    cancelTask,
-  };
+  return { state, startBackup, cancelTask };
 }

@@ -1,9 +1,9 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 
 import type { ContentCounts } from "@/database/backup/countContents";
 import { useLibrary } from "@/features/library/LibraryContext";
 import { TaskCancelledError } from "@/features/task/taskControl";
-import { useLongTask } from "@/features/task/useLongTask";
+import { useTaskFlow, type RunningState } from "@/features/task/useTaskFlow";
 import { useServices } from "@/provider/ServicesContext";
 
 import { getRestoreFailure, type RestoreFailure } from "./failureCauses";
@@ -19,55 +19,51 @@ type RestoreState =
   | { step: "result"; counts: ContentCounts };
 
 interface RestoreFlowControls {
-  state: RestoreState | { step: TaskStep; progress: number };
+  state: RestoreState | RunningState<TaskStep>;
   chooseFile: () => Promise<void>;
   startRestore: (prepared: PreparedRestore) => Promise<void>;
   cancelTask: () => void;
 }
 
+function getFailureState(error: unknown): RestoreState {
+  return { step: "failure", cause: getRestoreFailure(error) };
+}
+
 export function useRestoreFlow(): RestoreFlowControls {
   const library = useLibrary();
-  const { backupStore, filePicker, haptics } = useServices();
-  const { progress, runTask, cancelTask } = useLongTask();
-  const [state, setState] = useState<RestoreState>({ step: "explanation" });
-  const [taskStep, setTaskStep] = useState<TaskStep>("checking");
+  const { backupStore, filePicker } = useServices();
+  const { state, idleState, runTask, cancelTask } = useTaskFlow<RestoreState, TaskStep>({
+    step: "explanation",
+  });
 
   // The private copy is as large as the backup, so it lasts only as long as its preview.
   useEffect(() => {
-    if (state.step === "preview") return () => void state.prepared.dispose();
-  }, [state]);
+    if (idleState.step === "preview") return () => void idleState.prepared.dispose();
+  }, [idleState]);
 
-  function showFailure(error: unknown): void {
-    setState({ step: "failure", cause: getRestoreFailure(error) });
-  }
-
-  async function chooseFile(): Promise<void> {
-    setTaskStep("checking");
-    const outcome = await runTask(async (reportProgress) => {
-      const pickedFile = await filePicker.pickFile();
-      if (!pickedFile) throw new TaskCancelledError();
-      return prepareRestore(library, { backupStore, pickedFile }, reportProgress);
+  function chooseFile(): Promise<void> {
+    return runTask({
+      step: "checking",
+      async run(reportProgress) {
+        const pickedFile = await filePicker.pickFile();
+        if (!pickedFile) throw new TaskCancelledError();
+        const prepared = await prepareRestore(library, { backupStore, pickedFile }, reportProgress);
+        return { step: "preview", prepared };
+      },
+      getFailureState,
     });
-    if (outcome.status === "succeeded") setState({ step: "preview", prepared: outcome.result });
-    if (outcome.status === "failed") showFailure(outcome.error);
   }
 
-  async function startRestore({ backupDatabase }: PreparedRestore): Promise<void> {
-    setTaskStep("restoring");
-    const outcome = await runTask((reportProgress) =>
-      restoreBackup(library, backupDatabase, reportProgress),
-    );
-    if (outcome.status === "succeeded") {
-      haptics.playFeedback("success");
-      setState({ step: "result", counts: outcome.result });
-    }
-    if (outcome.status === "failed") showFailure(outcome.error);
+  function startRestore({ backupDatabase }: PreparedRestore): Promise<void> {
+    return runTask({
+      step: "restoring",
+      async run(reportProgress) {
+        const counts = await restoreBackup(library, backupDatabase, reportProgress);
+        return { step: "result", counts };
+      },
+      getFailureState,
+    });
   }
 
-  return {
-    state: progress === null ? state : { step: taskStep, progress },
-    chooseFile,
-    startRestore,
-    cancelTask,
-  };
+  return { state, chooseFile, startRestore, cancelTask };
 }

@@ -1,10 +1,8 @@
-import { useState } from "react";
-
 import type { ExportFormat } from "@/domain/export/types";
 import { isStorageFullError } from "@/features/library/isStorageFullError";
 import { useLibrary } from "@/features/library/LibraryContext";
 import { TaskCancelledError } from "@/features/task/taskControl";
-import { useLongTask } from "@/features/task/useLongTask";
+import { useTaskFlow, type RunningState } from "@/features/task/useTaskFlow";
 import { useLanguage } from "@/i18n/useLanguage";
 import { useServices } from "@/provider/ServicesContext";
 
@@ -12,12 +10,11 @@ import { exportPhrases } from "./exportPhrases";
 
 type ExportState =
   | { step: "options" }
-  | { step: "exporting"; progress: number }
   | { step: "failure"; isStorageFull: boolean }
   | { step: "result"; fileName: string };
 
 interface ExportFlowControls {
-  state: ExportState;
+  state: ExportState | RunningState<"exporting">;
   startExport: () => Promise<void>;
   cancelTask: () => void;
 }
@@ -25,28 +22,21 @@ interface ExportFlowControls {
 export function useExportFlow(format: ExportFormat, bookId?: string): ExportFlowControls {
   const library = useLibrary();
   const language = useLanguage();
-  const { filePicker, haptics } = useServices();
-  const { progress, runTask, cancelTask } = useLongTask();
-  const [state, setState] = useState<ExportState>({ step: "options" });
+  const { filePicker } = useServices();
+  const { state, runTask, cancelTask } = useTaskFlow<ExportState, "exporting">({ step: "options" });
 
-  async function startExport(): Promise<void> {
-    const outcome = await runTask(async (reportProgress) => {
-      const directory = await filePicker.pickDirectory();
-      if (!directory) throw new TaskCancelledError();
-      return exportPhrases(library, { bookId, format, language, directory }, reportProgress);
+  function startExport(): Promise<void> {
+    return runTask({
+      step: "exporting",
+      async run(reportProgress) {
+        const directory = await filePicker.pickDirectory();
+        if (!directory) throw new TaskCancelledError();
+        const request = { bookId, format, language, directory };
+        return { step: "result", fileName: await exportPhrases(library, request, reportProgress) };
+      },
+      getFailureState: (error) => ({ step: "failure", isStorageFull: isStorageFullError(error) }),
     });
-    if (outcome.status === "succeeded") {
-      haptics.playFeedback("success");
-      setState({ step: "result", fileName: outcome.result });
-    }
-    if (outcome.status === "failed") {
-      setState({ step: "failure", isStorageFull: isStorageFullError(outcome.error) });
-    }
   }
 
-  return {
-    state: progress === null ? state : { step: "exporting", progress },
-    startExport,
-    cancelTask,
-  };
+  return { state, startExport, cancelTask };
 }

@@ -1,15 +1,15 @@
-import { useState } from "react";
-
 import type { ImportPlan } from "@/domain/import/plan/types";
 import { isStorageFullError } from "@/features/library/isStorageFullError";
 import { useLibrary } from "@/features/library/LibraryContext";
 import { TaskCancelledError } from "@/features/task/taskControl";
-import { useLongTask } from "@/features/task/useLongTask";
+import { useTaskFlow, type RunningState } from "@/features/task/useTaskFlow";
 import { useServices } from "@/provider/ServicesContext";
 
 import { ImportFileError, type ImportFileReason } from "./ImportFileError";
 import { importHighlights } from "./importHighlights";
 import { prepareImport } from "./prepareImport";
+
+type TaskStep = "reading" | "importing";
 
 type ImportState =
   | { step: "explanation" }
@@ -19,7 +19,7 @@ type ImportState =
   | { step: "result"; phraseCount: number };
 
 interface ImportFlowControls {
-  state: ImportState | { step: "reading" | "importing"; progress: number };
+  state: ImportState | RunningState<TaskStep>;
   chooseFile: () => Promise<void>;
   startImport: (plan: ImportPlan) => Promise<void>;
   cancelTask: () => void;
@@ -27,45 +27,40 @@ interface ImportFlowControls {
 
 export function useImportFlow(): ImportFlowControls {
   const library = useLibrary();
-  const { filePicker, haptics } = useServices();
-  const { progress, runTask, cancelTask } = useLongTask();
-  const [state, setState] = useState<ImportState>({ step: "explanation" });
-  const [taskStep, setTaskStep] = useState<"reading" | "importing">("reading");
+  const { filePicker } = useServices();
+  const { state, runTask, cancelTask } = useTaskFlow<ImportState, TaskStep>({
+    step: "explanation",
+  });
 
-  async function chooseFile(): Promise<void> {
-    setTaskStep("reading");
-    // The picker is part of the task, so that a double tap opens it once.
-    const outcome = await runTask(async (reportProgress) => {
-      const file = await filePicker.pickFile();
-      if (!file) throw new TaskCancelledError();
-      return prepareImport(library, file, reportProgress);
+  function chooseFile(): Promise<void> {
+    return runTask({
+      step: "reading",
+      async run(reportProgress) {
+        const file = await filePicker.pickFile();
+        if (!file) throw new TaskCancelledError();
+        return { step: "preview", plan: await prepareImport(library, file, reportProgress) };
+      },
+      getFailureState: (error) => ({
+        step: "readFailure",
+        reason: error instanceof ImportFileError ? error.reason : "readFailed",
+      }),
     });
-    if (outcome.status === "succeeded") setState({ step: "preview", plan: outcome.result });
-    if (outcome.status === "failed") {
-      const { error } = outcome;
-      const reason = error instanceof ImportFileError ? error.reason : "readFailed";
-      setState({ step: "readFailure", reason });
-    }
   }
 
-  async function startImport(plan: ImportPlan): Promise<void> {
-    setTaskStep("importing");
-    const outcome = await runTask((reportProgress) =>
-      importHighlights(library, plan, reportProgress),
-    );
-    if (outcome.status === "succeeded") {
-      haptics.playFeedback("success");
-      setState({ step: "result", phraseCount: plan.phraseCount });
-    }
-    if (outcome.status === "failed") {
-      setState({ step: "writeFailure", plan, isStorageFull: isStorageFullError(outcome.error) });
-    }
+  function startImport(plan: ImportPlan): Promise<void> {
+    return runTask({
+      step: "importing",
+      async run(reportProgress) {
+        await importHighlights(library, plan, reportProgress);
+        return { step: "result", phraseCount: plan.phraseCount };
+      },
+      getFailureState: (error) => ({
+        step: "writeFailure",
+        plan,
+        isStorageFull: isStorageFullError(error),
+      }),
+    });
   }
 
-  return {
-    state: progress === null ? state : { step: taskStep, progress },
-    chooseFile,
-    startImport,
-    cancelTask,
-  };
+  return { state, chooseFile, startImport, cancelTask };
 }
