@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/primitives/AppText";
 import { splitIntoBlocks } from "@/domain/phrase/splitIntoBlocks";
 import { clipRanges } from "@/domain/text/clipRanges";
+import { findIndentOffsets, insertIndents, shiftRange } from "@/domain/text/paragraphIndents";
 import type { TextRange } from "@/domain/text/types";
 import type { ColorName } from "@/theme";
 
@@ -17,15 +18,18 @@ interface SourceTextProps {
   onPrecedingHeight?: (height: number) => void;
 }
 
-/** A source of any length in reading type, with `ranges` highlighted. */
+/** A source of any length in reading type, with paragraphs indented and `ranges` highlighted. */
 export function SourceText({
   text,
   ranges,
   color,
   onPrecedingHeight,
 }: SourceTextProps): ReactElement {
-  const blocks = useMemo(() => splitIntoBlocks(text), [text]);
-  const rangeStart = ranges[0]?.start ?? 0;
+  const indentOffsets = useMemo(() => findIndentOffsets(text), [text]);
+  const displayText = useMemo(() => insertIndents(text, indentOffsets), [text, indentOffsets]);
+  const blocks = useMemo(() => splitIntoBlocks(displayText), [displayText]);
+  const displayRanges = ranges.map((range) => shiftRange(range, indentOffsets));
+  const rangeStart = displayRanges[0]?.start ?? 0;
   const measuredBlock = blocks.find((block) => block.end > rangeStart);
 
   return (
@@ -34,15 +38,15 @@ export function SourceText({
         <Fragment key={block.start}>
           {onPrecedingHeight && block === measuredBlock && (
             <TextMeasurer
-              text={text.slice(block.start, rangeStart)}
+              text={displayText.slice(block.start, rangeStart)}
               onBottomEdge={onPrecedingHeight}
             />
           )}
           <HighlightedText
             variant="reading"
             color={color}
-            text={text.slice(block.start, block.end)}
-            ranges={clipRanges(ranges, block)}
+            text={displayText.slice(block.start, block.end)}
+            ranges={clipRanges(displayRanges, block)}
           />
         </Fragment>
       ))}

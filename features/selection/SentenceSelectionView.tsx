@@ -17,6 +17,7 @@ import { splitIntoBlocks } from "@/domain/phrase/splitIntoBlocks";
 import { splitSentences } from "@/domain/phrase/splitSentences";
 import { toggleSentence } from "@/domain/phrase/toggleSentence";
 import { clipRanges } from "@/domain/text/clipRanges";
+import { findIndentOffsets, PARAGRAPH_INDENT } from "@/domain/text/paragraphIndents";
 import type { TextRange } from "@/domain/text/types";
 import { createStylesHook, tintColor } from "@/theme";
 
@@ -72,6 +73,7 @@ export function SentenceSelectionView({
 }: SentenceSelectionViewProps): ReactElement {
   const sentences = useMemo(() => splitSentences(text), [text]);
   const blocks = useMemo(() => splitIntoBlocks(text), [text]);
+  const indentOffsets = useMemo(() => new Set(findIndentOffsets(text)), [text]);
   const handlePress = useCallback(
     (index: number) => onSelectionChange((current) => toggleSentence(sentences, current, index)),
     [sentences, onSelectionChange],
@@ -89,6 +91,7 @@ export function SentenceSelectionView({
     return (
       <Fragment key={sentence.start}>
         {text.slice(gapStart, sentence.start)}
+        {indentOffsets.has(sentence.start) && PARAGRAPH_INDENT}
         <SentenceSpan
           text={text}
           sentence={sentence}
