@@ -6,6 +6,7 @@ import { radius, size, spacing, typography, useThemeColors, useIsNarrowWindow } 
 
 import { ColorDot } from "./ColorDot";
 import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
 
 const HIT_SLOP = (size.touchTarget - size.pill) / 2;
 
@@ -60,8 +61,35 @@ export function Pill({
   );
 }
 
+/** A round pill that shows only `icon`. `label` is for screen readers. */
+export function IconPill({
+  icon,
+  label,
+  isDisabled,
+  onPress,
+}: Required<Pick<PillProps, "icon" | "label" | "isDisabled" | "onPress">>): ReactElement {
+  const colors = useThemeColors();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      hitSlop={HIT_SLOP}
+      onPress={onPress}
+      style={[
+        styles.pill,
+        styles.round,
+        isDisabled && styles.disabled,
+        { backgroundColor: colors.controlBackground },
+      ]}
+    >
+      <Icon name={icon} size={18} />
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   pill: { borderRadius: radius.round, borderWidth: 0 },
+  round: { width: size.pill, minHeight: size.pill, alignItems: "center", justifyContent: "center" },
   disabled: { opacity: 0.45 },
   leading: { marginLeft: spacing.xs + spacing.xxs },
   label: { ...typography.pill, marginVertical: (size.pill - typography.pill.lineHeight) / 2 },

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { LiveText } from "@/components/primitives/LiveText";
-import { Pill } from "@/components/primitives/Pill";
+import { IconPill, Pill } from "@/components/primitives/Pill";
 import { NoticeBanner } from "@/components/shared/NoticeBanner";
-import { PageImageStrip } from "@/features/source/PageImageStrip";
 import { spacing, useThemeColors } from "@/theme";
 
+import { PageStack } from "./PageStack";
 import type { DraftForm } from "./useDraftForm";
 import type { PageActions } from "./usePageActions";
 
@@ -28,28 +28,39 @@ export function PageTools({
 
   return (
     <View style={styles.tools}>
-      <PageImageStrip imagePaths={draft.pages.map((page) => page.imagePath)}>
-        <View style={styles.status}>
-          {isRecognizing && <ActivityIndicator color={colors.primary} />}
-          <LiveText variant="metadata" color="textTertiary" style={styles.statusText}>
-            {isRecognizing ? t("capture.editor.recognizing") : hint}
-          </LiveText>
+      <View style={styles.lastPage}>
+        <PageStack imagePaths={draft.pages.map((page) => page.imagePath)} />
+        <View style={styles.details}>
+          <View style={styles.status}>
+            {isRecognizing && <ActivityIndicator color={colors.primary} />}
+            <LiveText variant="metadata" color="textTertiary" style={styles.statusText}>
+              {isRecognizing ? t("capture.editor.recognizing") : hint}
+            </LiveText>
+          </View>
+          <View style={styles.pills}>
+            <Pill
+              icon="refresh"
+              label={t("capture.editor.rotate")}
+              isDisabled={isRecognizing}
+              onPress={actions.rotatePage}
+            />
+            <Pill
+              icon="camera-outline"
+              label={t("capture.editor.retake")}
+              isDisabled={isRecognizing}
+              onPress={actions.retakePage}
+            />
+            {draft.pages.length > 1 && (
+              <IconPill
+                icon="trash-outline"
+                label={t("capture.editor.removePage")}
+                isDisabled={isRecognizing}
+                onPress={actions.removePage}
+              />
+            )}
+          </View>
         </View>
-        <View style={styles.pills}>
-          <Pill
-            icon="refresh"
-            label={t("capture.editor.rotate")}
-            isDisabled={isRecognizing}
-            onPress={actions.rotatePage}
-          />
-          <Pill
-            icon="camera-outline"
-            label={t("capture.editor.retake")}
-            isDisabled={isRecognizing}
-            onPress={actions.retakePage}
-          />
-        </View>
-      </PageImageStrip>
+      </View>
       <View style={styles.pills}>
         <Pill
           icon="return-down-back"
@@ -64,14 +75,6 @@ export function PageTools({
           isDisabled={isRecognizing}
           onPress={actions.addNextPage}
         />
-        {draft.pages.length > 1 && (
-          <Pill
-            icon="close"
-            label={t("capture.editor.removePage")}
-            isDisabled={isRecognizing}
-            onPress={actions.removePage}
-          />
-        )}
       </View>
       {hasNoText && <NoticeBanner tone="warning" message={t("capture.editor.noText")} />}
     </View>
@@ -80,6 +83,8 @@ export function PageTools({
 
 const styles = StyleSheet.create({
   tools: { gap: spacing.sm },
+  lastPage: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  details: { flex: 1, gap: spacing.xs },
   status: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: spacing.xl },
   statusText: { flexShrink: 1 },
   pills: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
