@@ -55,6 +55,7 @@ test.each([
   ["tabs", ["Highlight\tTitle", "Late, again.\tSalt Roads"]],
   ["a byte order mark", ['\uFEFF"Highlight",Title', '"Late, again.",Salt Roads']],
   ["header case and spacing", [" HIGHLIGHT ,book_title", '"Late, again.",Salt Roads']],
+  ["a space after the last cell", ["Highlight,Title", '"Late, again.","Salt Roads" ']],
   ["column order", ["Title,Highlight", 'Salt Roads,"Late, again."']],
   ["empty rows", ["", "Highlight,Title", ",", '"Late, again.",Salt Roads', "", " , ,"]],
   ["a title above the header", ["Highlight", "", "Highlight;Title", "Late, again.;Salt Roads"]],
@@ -106,5 +107,59 @@ test("reports a file that has no Highlight column", () => {
   expect(parseLines("Title,Author", "Salt Roads,Mira Okafor")).toMatchObject({
     highlights: [],
     skippedEntries: [{ reason: "missingHighlightColumn" }],
+  });
+});
+
+describe("a stray quotation mark", () => {
+  test.each(['"Stop" he said,A', '"Stop he said,A', '"He said "stop" twice",A', 'Stop,"A'])(
+    "in %s skips only that row",
+    (row) => {
+      const result = parseLines("Highlight,Title", row, "Tide.,B", '"Late,', '""again"".",C');
+
+      expect(result).toMatchObject({
+        highlights: [
+          { entryNumber: 2, text: "Tide.", bookTitle: "B" },
+          { entryNumber: 3, text: 'Late,\n"again".', bookTitle: "C" },
+        ],
+        skippedEntries: [{ entryNumber: 1, reason: "unbalancedQuotes" }],
+      });
+    },
+  );
+
+  test("in a tab-separated file does not split a later multi-line cell", () => {
+    const { highlights } = parseLines("Highlight\tTitle", '"Stop\tA', '"Late,', 'again."\tB');
+
+    expect(highlights).toMatchObject([{ text: "Late,\nagain.", bookTitle: "B" }]);
+  });
+
+  test("in consecutive rows is reported with each row's text", () => {
+    const { skippedEntries } = parseLines("Title,Highlight", 'A,"Stop', 'B,"Go" she said');
+
+    expect(skippedEntries).toMatchObject([
+      { bookTitle: "A", text: '"Stop' },
+      { bookTitle: "B", text: '"Go" she said' },
+    ]);
+  });
+
+  test("above the header does not hide the header", () => {
+    expect(parseLines('"Salt Roads" notes', "Highlight,Title", "Tide.,A")).toMatchObject({
+      highlights: [{ text: "Tide." }],
+      skippedEntries: [],
+    });
+  });
+
+  test.each([
+    ["highlight", ['"We waited.', 'He said "stop", twice.', 'We left.",A,Why?']],
+    ["note", ['"Stop" he said,A,"Why?', 'Ask."']],
+  ])("in a row with a multi-line %s imports no part of that row", (_, lines) => {
+    const { highlights } = parseLines("Highlight,Title,Note", ...lines, "Tide.,B,");
+
+    expect(highlights).toMatchObject([{ text: "Tide." }]);
+  });
+
+  test("is not paired with another one beyond a complete row", () => {
+    const { highlights } = parseLines("Highlight,Title", '"Go" or "stay,A', "Tide.,B", 'Late.",C');
+
+    expect(highlights).toMatchObject([{ text: "Tide." }, { text: 'Late."' }]);
   });
 });

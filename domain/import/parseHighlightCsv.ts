@@ -1,12 +1,13 @@
-import Papa from "papaparse";
-
 import { sanitizeText } from "@/domain/text/sanitizeText";
 
 import { type CsvHeader, findHeader } from "./csv/findHeader";
 import { createRecord, parseRecord } from "./csv/parseRecord";
+import { type CsvRow, splitRows } from "./csv/splitRows";
 import { inferNumericDateOrder } from "./parseCalendarDate";
 import { createEntryReport } from "./entryReports";
 import type { HighlightParseResult, SkipReason } from "./types";
+
+const BYTE_ORDER_MARK = /^\uFEFF/;
 
 interface DataRow {
   cells: string[];
@@ -15,7 +16,7 @@ interface DataRow {
 
 /** Parses Readwise's export, Readwise's import layout or this app's export. Never throws. */
 export function parseHighlightCsv(fileText: string): HighlightParseResult {
-  const csvText = sanitizeText(fileText);
+  const csvText = sanitizeText(fileText).replace(BYTE_ORDER_MARK, "").trimEnd();
   const header = findHeader(csvText);
   if (!header) {
     return {
@@ -41,26 +42,15 @@ export function parseHighlightCsv(fileText: string): HighlightParseResult {
 }
 
 function readDataRows(csvText: string, { delimiter, rowIndex, fields }: CsvHeader): DataRow[] {
-  const { data, errors } = splitCells(csvText, delimiter);
-  const misquotedRowIndexes = new Set(errors.map(({ row }) => row));
-
-  function findSyntaxError(cells: string[], index: number): SkipReason | null {
-    if (misquotedRowIndexes.has(index)) return "unbalancedQuotes";
-    // An unquoted delimiter has split a cell, so the later values are in the wrong columns.
-    return hasValue(cells.slice(fields.length)) ? "extraCells" : null;
-  }
-
-  return data
-    .map((cells, index) => ({ cells, syntaxError: findSyntaxError(cells, index) }))
-    .filter(({ cells }, index) => index > rowIndex && hasValue(cells));
+  return splitRows(csvText, delimiter, fields.length)
+    .filter(({ cells }, index) => index > rowIndex && hasValue(cells))
+    .map((row) => ({ cells: row.cells, syntaxError: findSyntaxError(row, fields.length) }));
 }
 
-function splitCells(csvText: string, delimiter: string): Papa.ParseResult<string[]> {
-  const options = { delimiter, newline: "\n" } as const;
-  const result = Papa.parse<string[]>(csvText, options);
-  // Many programs never quote a tab-separated cell, so its opening quotation mark is dialogue.
-  const isUnquoted = delimiter === "\t" && result.errors.length > 0 && !csvText.includes('""');
-  return isUnquoted ? Papa.parse<string[]>(csvText, { ...options, fastMode: true }) : result;
+function findSyntaxError({ cells, isMisquoted }: CsvRow, columnCount: number): SkipReason | null {
+  if (isMisquoted) return "unbalancedQuotes";
+  // An unquoted delimiter has split a cell, so the later values are in the wrong columns.
+  return hasValue(cells.slice(columnCount)) ? "extraCells" : null;
 }
 
 function hasValue(cells: readonly string[]): boolean {

@@ -1,4 +1,4 @@
-import Papa from "papaparse";
+import { splitRows } from "./splitRows";
 
 const FIELD_BY_COLUMN_NAME = new Map<string, CsvField>([
   ["highlight", "text"],
@@ -37,8 +37,8 @@ export function findHeader(csvText: string): CsvHeader | null {
   let bestHeader: CsvHeader | null = null;
   let bestFieldCount = 0;
   for (const delimiter of DELIMITERS) {
-    const options = { delimiter, newline: "\n", preview: MAX_ROWS_ABOVE_HEADER + 1 } as const;
-    for (const [rowIndex, cells] of Papa.parse<string[]>(prefix, options).data.entries()) {
+    const rows = splitRows(prefix, delimiter).slice(0, MAX_ROWS_ABOVE_HEADER + 1);
+    for (const [rowIndex, { cells }] of rows.entries()) {
       const fields = cells.map(getColumnField);
       const fieldCount = new Set(fields.filter(Boolean)).size;
       if (fields.includes("text") && fieldCount > bestFieldCount) {
