@@ -1,3 +1,5 @@
+import { containsWholeWords } from "@/domain/text/containsWholeWords";
+
 import { PositionIndex } from "./PositionIndex";
 import type { Clipping } from "./types";
 
@@ -25,7 +27,7 @@ export function findReplacements(highlights: readonly Clipping[]): Map<Clipping,
 }
 
 function hasNestedText(first: Clipping, second: Clipping): boolean {
-  return first.text.includes(second.text) || second.text.includes(first.text);
+  return containsWholeWords(first.text, second.text) || containsWholeWords(second.text, first.text);
 }
 
 /** A page is too coarse to prove a resize: a word may be highlighted apart from its sentence. */
