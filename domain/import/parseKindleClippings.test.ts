@@ -106,6 +106,16 @@ describe("resized highlights", () => {
     expect(texts).toEqual(["The tide came.", second.text]);
   });
 
+  test.each([
+    ["The party started late.", "art"],
+    ["art", "The party started late."],
+  ])("keeps %j and %j, where one is only part of a word in the other", (first, second) => {
+    const position = "Location 12";
+    const { texts } = parseClippings({ text: first, position }, { text: second, position });
+
+    expect(texts).toEqual([first, second]);
+  });
+
   test("on a page without locations, only identical text is a repeat", () => {
     const { texts } = parseClippings(
       { text: "The tide came." },
@@ -147,10 +157,41 @@ describe("notes", () => {
     ]);
   });
 
-  test("joins different notes on one highlight", () => {
-    expect(parseClippings(highlight, note, { ...note, text: "Ask." }).notes).toEqual([
-      "Why?\n\nAsk.",
-    ]);
+  test("a later note at the same location supersedes the earlier one", () => {
+    expect(parseClippings(highlight, { ...note, text: "Wyh?" }, note)).toMatchObject({
+      notes: ["Why?"],
+      skipped: [[2, "superseded"]],
+    });
+  });
+
+  test("joins notes at different locations of one highlight", () => {
+    const otherNote = { ...note, text: "Ask.", position: "Location 11" };
+
+    expect(parseClippings(highlight, note, otherNote).notes).toEqual(["Why?\n\nAsk."]);
+  });
+
+  test("keeps both notes at a location where two highlights end", () => {
+    const next = { text: "We waited.", position: "Location 12" };
+    const { notes } = parseClippings(highlight, next, note, { ...note, text: "Ask." });
+
+    expect(notes).toEqual([null, "Why?\n\nAsk."]);
+  });
+
+  test("keeps the notes of both a sentence and a word inside it", () => {
+    const word = { text: "came", position: "Location 12" };
+    const { notes } = parseClippings(highlight, note, word, { ...note, text: "Ask." });
+
+    expect(notes).toEqual(["Why?\n\nAsk."]);
+  });
+
+  test("joins different notes on a page without locations", () => {
+    const { notes } = parseClippings(
+      { text: "One." },
+      { kind: "Note", text: "Why?" },
+      { kind: "Note", text: "Ask." },
+    );
+
+    expect(notes).toEqual(["Why?\n\nAsk."]);
   });
 
   test("reports a note whose book has no highlight at its location", () => {

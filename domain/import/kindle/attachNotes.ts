@@ -7,7 +7,14 @@ import type { Clipping } from "./types";
 // A highlight and the note typed with it are written within this time of each other.
 const SAME_ACTION_INTERVAL_MS = 1_000;
 
-interface AttachedNotes {
+interface AttachedNote extends Clipping {
+  /** The text of the highlight version that the note was written on. */
+  annotatedText: string;
+  /** Whether another highlight at the same position could own the note. */
+  isAmbiguous: boolean;
+}
+
+interface AttachmentResult {
   notesByHighlight: Map<Clipping, Clipping[]>;
   skippedNotes: SkippedEntry[];
 }
@@ -17,45 +24,65 @@ export function attachNotes(
   notes: readonly Clipping[],
   highlights: readonly Clipping[],
   replacements: ReadonlyMap<Clipping, Clipping>,
-): AttachedNotes {
+): AttachmentResult {
   const index = new PositionIndex();
   for (const highlight of highlights) index.add(highlight);
 
-  const notesByHighlight = new Map<Clipping, Clipping[]>();
+  const getLastVersion = (highlight: Clipping): Clipping =>
+    replacements.get(highlight) ?? highlight;
+
+  const notesByHighlight = new Map<Clipping, AttachedNote[]>();
   const skippedNotes: SkippedEntry[] = [];
   for (const note of notes) {
-    const annotated = chooseHighlight(note, index.findOverlapping(note));
+    const candidates = findCandidates(note, index);
+    const annotated = chooseHighlight(note, candidates);
     if (!annotated) {
       skippedNotes.push(createEntryReport(note, "noteWithoutHighlight"));
       continue;
     }
-    const highlight = replacements.get(annotated) ?? annotated;
-    const keptNotes: Clipping[] = [];
-    // Editing a note appends it again, like resizing a highlight.
+    const highlight = getLastVersion(annotated);
+    const attachedNote: AttachedNote = {
+      ...note,
+      annotatedText: annotated.text,
+      isAmbiguous: candidates.some((candidate) => getLastVersion(candidate) !== highlight),
+    };
+    const keptNotes: AttachedNote[] = [];
     for (const earlier of notesByHighlight.get(highlight) ?? []) {
-      if (isEditedVersion(earlier, note))
+      if (isEditedVersion(earlier, attachedNote))
         skippedNotes.push(createEntryReport(earlier, "superseded"));
       else keptNotes.push(earlier);
     }
-    notesByHighlight.set(highlight, [...keptNotes, note]);
+    notesByHighlight.set(highlight, [...keptNotes, attachedNote]);
   }
   return { notesByHighlight, skippedNotes };
 }
 
-function isEditedVersion(earlier: Clipping, later: Clipping): boolean {
-  return later.text.startsWith(earlier.text) || earlier.text.startsWith(later.text);
+/**
+ * Editing a note appends it again at the same location. Where the position does not prove that two
+ * notes annotate the same text, only a longer or shorter form of the same words counts as an edit.
+ */
+function isEditedVersion(earlier: AttachedNote, later: AttachedNote): boolean {
+  if (later.text.startsWith(earlier.text) || earlier.text.startsWith(later.text)) return true;
+  if (!later.locations || later.isAmbiguous) return false;
+  return (
+    earlier.locations?.last === later.locations.last &&
+    earlier.annotatedText === later.annotatedText
+  );
 }
 
-/** Prefers a highlight that ends at the note, then one made with it, then the nearest entry. */
-function chooseHighlight(note: Clipping, overlapping: Clipping[]): Clipping | undefined {
-  const endingAtNote = narrowCandidates(
-    overlapping,
+/** The highlights that end at `note` or, if there are none, those that overlap it. */
+function findCandidates(note: Clipping, index: PositionIndex): Clipping[] {
+  return narrowCandidates(
+    index.findOverlapping(note),
     (highlight) => highlight.locations?.last === note.locations?.last,
   );
-  const candidates = narrowCandidates(endingAtNote, (highlight) => isSameAction(highlight, note));
+}
+
+/** Prefers a highlight made with the note, then the nearest entry. */
+function chooseHighlight(note: Clipping, candidates: Clipping[]): Clipping | undefined {
   const getDistance = ({ entryNumber }: Clipping): number =>
     Math.abs(entryNumber - note.entryNumber);
-  return candidates.sort(
+  return narrowCandidates(candidates, (highlight) => isSameAction(highlight, note)).sort(
     (first, second) =>
       getDistance(first) - getDistance(second) || first.entryNumber - second.entryNumber,
   )[0];
