@@ -28,6 +28,7 @@ export function parseKindleClippings(fileText: string): HighlightParseResult {
 
   const replacements = findReplacements(highlights);
   const { notesByHighlight, skippedNotes } = attachNotes(notes, highlights, replacements);
+  const earlierVersions = [...replacements.keys()].map((outdated) => createHighlight(outdated, []));
 
   return {
     highlights: highlights
@@ -35,9 +36,10 @@ export function parseKindleClippings(fileText: string): HighlightParseResult {
       .map((highlight) => createHighlight(highlight, notesByHighlight.get(highlight) ?? [])),
     skippedEntries: sortByEntryNumber([
       ...entries.filter((entry) => "reason" in entry),
-      ...[...replacements.keys()].map((outdated) => createEntryReport(outdated, "superseded")),
+      ...earlierVersions.map((version) => createEntryReport(version, "superseded")),
       ...skippedNotes,
     ]),
+    earlierVersions,
   };
 }
 

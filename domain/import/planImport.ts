@@ -10,7 +10,7 @@ import type { Highlight, HighlightParseResult } from "./types";
 
 /** Decides which parsed highlights are new to the library, and in which book each belongs. */
 export function planImport(
-  { highlights, skippedEntries }: HighlightParseResult,
+  { highlights, skippedEntries, earlierVersions = [] }: HighlightParseResult,
   library: LibraryContents,
 ): ImportPlan {
   const storable = highlights.filter((highlight) => findSkipReason(highlight) === null);
@@ -26,6 +26,13 @@ export function planImport(
   const planned = books.flatMap((plannedBook) => plannedBook.highlights);
   const plannedEntryNumbers = new Set(planned.map(({ entryNumber }) => entryNumber));
 
+  const keptEntryNumbers = findKeptVersions(earlierVersions, library, phraseIndex);
+  const skippedFileEntries = skippedEntries.map((entry) =>
+    keptEntryNumbers.has(entry.entryNumber)
+      ? createEntryReport(entry, "earlierVersionKept")
+      : entry,
+  );
+
   return {
     books,
     newTagNames: listNewTagNames(planned, library.tagNames),
@@ -38,7 +45,7 @@ export function planImport(
       .flatMap((highlight) =>
         listAdjustments(highlight).map((reason) => createEntryReport(highlight, reason)),
       ),
-    skippedEntries: sortByEntryNumber([...skippedEntries, ...oversizedEntries]),
+    skippedEntries: sortByEntryNumber([...skippedFileEntries, ...oversizedEntries]),
   };
 }
 
@@ -53,6 +60,24 @@ function removeDuplicates(
     book,
     highlights: distinct.filter((highlight) => !phraseIndex.removeDuplicate(highlight, book)),
   };
+}
+
+/**
+ * The entry numbers of the `earlierVersions` that were imported before they were resized. They stay,
+ * because an import changes no phrase. `phraseIndex` must no longer hold the last versions.
+ */
+function findKeptVersions(
+  earlierVersions: readonly Highlight[],
+  library: LibraryContents,
+  phraseIndex: ExistingPhraseIndex,
+): Set<number> {
+  const entryNumbers = new Set<number>();
+  for (const { book, highlights } of groupByBook(earlierVersions, library.books, phraseIndex)) {
+    for (const version of highlights) {
+      if (phraseIndex.removeDuplicate(version, book)) entryNumbers.add(version.entryNumber);
+    }
+  }
+  return entryNumbers;
 }
 
 function listNewTagNames(

@@ -15,6 +15,7 @@ export type SkipReason =
   | "emptyText"
   | "clippingLimit"
   | "superseded"
+  | "earlierVersionKept"
   | "noteWithoutHighlight"
   | "unrecognizedEntry"
   | "missingHighlightColumn"
@@ -37,4 +38,6 @@ export type SkippedEntry = EntryReport<SkipReason>;
 export interface HighlightParseResult {
   highlights: Highlight[];
   skippedEntries: SkippedEntry[];
+  /** The highlights that `skippedEntries` reports as superseded. Only a clippings file has them. */
+  earlierVersions?: Highlight[];
 }
