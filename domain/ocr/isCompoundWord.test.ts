@@ -9,6 +9,7 @@ test.each([
   ["sister-in", "law"],
   ["mid", "Atlantic"],
   ["1914", "18"],
+  ["re", "enter"],
 ])("keeps the hyphen in %s-%s", (firstPart, lastPart) => {
   expect(isCompoundWord(firstPart, lastPart, "")).toBe(true);
 });
@@ -29,4 +30,16 @@ test("follows a hyphenated spelling in contextText", () => {
 
 test("follows a closed spelling in contextText", () => {
   expect(isCompoundWord("well", "spring", "a wellspring of talk")).toBe(false);
+});
+
+test("follows the spelling of a plural in contextText", () => {
+  expect(isCompoundWord("well", "spring", "the wellsprings of talk")).toBe(false);
+});
+
+test("ignores a closed spelling inside a longer word", () => {
+  expect(isCompoundWord("co", "op", "It needs cooperation.")).toBe(true);
+});
+
+test("ignores a hyphenated spelling inside a longer compound", () => {
+  expect(isCompoundWord("in", "to", "a thin-toed bird")).toBe(false);
 });

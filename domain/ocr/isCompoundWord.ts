@@ -1,3 +1,5 @@
+import { containsWholeWords } from "@/domain/text/containsWholeWords";
+
 /** Endings that never follow a compound's hyphen: "self-ish", "ill-ness". */
 const SUFFIX = /^(ings?|ed|er|ers|est|ish\w*|ness|less\w*|ly|ful\w*|ments?|tions?|able)$/;
 const COMPOUND_FIRST_PART =
@@ -9,9 +11,13 @@ const GERUND = /^[a-z]*[aeiouy][a-z]*ing$/;
 const FRACTION = /^(one|two|three|four|five)-(half|(third|quarter|fourth|fifth)s?)$/;
 /** Prefixes that form one word with a COMPOUND_LAST_PART: "overlooking", "unknown". */
 const PREFIX = /^(un|re|de|dis|mis|pre|sur|ef|out|over|under|sub)$/;
+/** A hyphen separates a prefix from a repeat of its vowel: "co-op", "re-enter". */
+const REPEATED_VOWEL = /^(co-o|(de|re|pre)-e|(anti|semi)-i)/;
 /** The inner words of phrases such as "mother-in-law" and "out-of-date". */
 const LINK_BEFORE_BREAK = /-(in|of|to|and|the|a|by|year)$/;
 const LINK_AFTER_BREAK = /^(in|of|to|and|the|by|year|[a-z])-/;
+/** A plural or a possessive shows the spelling as well as the word itself does. */
+const NOUN_ENDINGS = ["", "s", "'s", "’s"];
 
 /**
  * Returns true if the hyphen between `firstPart` and `lastPart` at a line's end is the author's.
@@ -25,8 +31,9 @@ export function isCompoundWord(firstPart: string, lastPart: string, contextText:
   const last = lastPart.toLowerCase();
   const hyphenatedWord = `${first}-${last}`;
   const context = contextText.toLowerCase();
-  if (context.includes(first + last)) return false;
-  if (context.includes(hyphenatedWord)) return true;
+  if (containsWordForm(context, first + last)) return false;
+  if (containsWordForm(context, hyphenatedWord)) return true;
+  if (REPEATED_VOWEL.test(hyphenatedWord)) return true;
   if (LINK_BEFORE_BREAK.test(first) || LINK_AFTER_BREAK.test(last)) return true;
   if (PREFIX.test(first) || SUFFIX.test(last)) return false;
   return (
@@ -35,4 +42,8 @@ export function isCompoundWord(firstPart: string, lastPart: string, contextText:
     GERUND.test(firstPart) ||
     FRACTION.test(hyphenatedWord)
   );
+}
+
+function containsWordForm(text: string, word: string): boolean {
+  return NOUN_ENDINGS.some((ending) => containsWholeWords(text, word + ending));
 }

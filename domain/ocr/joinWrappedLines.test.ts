@@ -12,3 +12,22 @@ test.each([
 ])("%s", (_description, lines, expectedText) => {
   expect(joinWrappedLines(lines)).toBe(expectedText);
 });
+
+test.each([
+  ["both nineteenth-", "and twentieth-century"],
+  ["the pre-", "and postwar years"],
+  ["a two-", "or three-day crossing"],
+  ["the 10-", "to 12-year-olds"],
+])("keeps the suspended hyphen in %j before %j", (line, nextLine) => {
+  expect(joinWrappedLines([line, nextLine])).toBe(`${line} ${nextLine}`);
+});
+
+test.each([
+  [["a thous-", "and well-built boats"], "a thousand well-built boats"],
+  [["sailed in-", "to ice-cold water"], "sailed into ice-cold water"],
+  [["a superi-", "or ocean-going boat"], "a superior ocean-going boat"],
+  [["the sail-", "or slept"], "the sailor slept"],
+  [["bread-", "and-butter"], "bread-and-butter"],
+])("finds no suspended hyphen in %j", (lines, expectedText) => {
+  expect(joinWrappedLines(lines)).toBe(expectedText);
+});

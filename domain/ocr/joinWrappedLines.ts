@@ -1,4 +1,5 @@
 import { isCompoundWord } from "./isCompoundWord";
+import { isSuspendedHyphen } from "./isSuspendedHyphen";
 import { containsJapanese } from "./typography";
 
 const HYPHENATED_WORD_END = /([\p{L}\d-]*[\p{L}\d])[-‐\u00ad]$/u;
@@ -29,9 +30,9 @@ function prepareLineEnd(line: string, nextLine: string, contextText: string): st
   if (/\S[-‐\u00ad]/.test(lastCharacters)) {
     const firstPart = HYPHENATED_WORD_END.exec(line.slice(-MAX_WORD_LENGTH))?.[1];
     const lastPart = FIRST_WORD.exec(nextLine)?.[0];
-    const isDividedWord =
-      firstPart && lastPart && !isCompoundWord(firstPart, lastPart, contextText);
-    return isDividedWord ? line.slice(0, -1) : line;
+    if (!firstPart || !lastPart) return line;
+    if (isSuspendedHyphen(firstPart, nextLine)) return `${line} `;
+    return isCompoundWord(firstPart, lastPart, contextText) ? line : line.slice(0, -1);
   }
   const hasUnspacedDash = /\S[—–―]/.test(lastCharacters) || /^[—―](?! )/.test(nextLine);
   return hasUnspacedDash ? line : `${line} `;
