@@ -3,6 +3,7 @@ import { extendPageLabel } from "./extendPageLabel";
 test.each([
   ["83", "84", "83-84"],
   ["83-84", "85", "83-85"],
+  ["83", "86", "83-86"],
   ["12–13", "14-15", "12-15"],
   ["xii", "xiii", "xii-xiii"],
   ["xii", "1", "xii-1"],
@@ -41,6 +42,10 @@ test.each([
   ["83", "i", "83-84"],
   ["xii", "iv", "xii-xiii"],
   ["83", "Loc 2851", "83-84"],
+  ["83", "1984", "83-84"],
+  ["83", "94", "83-84"],
+  ["xii", "1984", "xii-xiii"],
+  ["Loc 2851", "Loc 28660", "Loc 2851"],
 ])("after %j, ignores the misread label %j", (currentLabel, nextLabel, expectedLabel) => {
   expect(extendPageLabel(currentLabel, nextLabel)).toBe(expectedLabel);
 });

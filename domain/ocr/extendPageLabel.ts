@@ -1,5 +1,6 @@
 import { MAX_LENGTH } from "@/domain/limits";
 import { comparePageLabels } from "@/domain/source/comparePageLabels";
+import { PAGE_NUMBER, parsePageNumber } from "@/domain/text/pageNumbers";
 import { formatRomanNumeral, parseRomanNumeral } from "@/domain/text/romanNumerals";
 
 interface PageRange {
@@ -11,13 +12,16 @@ interface PageRange {
   suffix: string;
 }
 
-const PAGE_NUMBER = String.raw`(\d+|\b[ivxlc]+\b)`;
 const PAGE_RANGE = new RegExp(
   String.raw`^(\D*?)${PAGE_NUMBER}(?: ?[-–—~〜] ?${PAGE_NUMBER})?(\D*)$`,
   "i",
 );
 /** An e-book location advances by an unknown amount on each page. */
 const LOCATION_PREFIX = /loc|位置/i;
+/** Allows for skipped plates and blank pages, but not for a misread tens digit: 94 after 83. */
+const MAX_PAGE_ADVANCE = 10;
+/** A location is about 150 bytes, so this is several screens of text. */
+const MAX_LOCATION_ADVANCE = 100;
 
 /**
  * Returns the label of a source after a page is appended: "83" and "84" give "83-84".
@@ -37,11 +41,13 @@ function formatRange(currentLabel: string, nextLabel: string | null): string | n
   return `${current.prefix}${current.firstPage}-${lastPage}${current.suffix}`;
 }
 
-/** A passage runs forward in one numbering, so any other `next` is a recognition error. */
+/** A passage runs a short way forward in one numbering, so any other `next` is misread. */
 function canFollow(current: PageRange, next: PageRange): boolean {
-  const isSameNumbering =
-    LOCATION_PREFIX.test(current.prefix) === LOCATION_PREFIX.test(next.prefix);
-  return isSameNumbering && comparePageLabels(current.lastPage, next.lastPage) <= 0;
+  const isLocation = LOCATION_PREFIX.test(current.prefix);
+  if (isLocation !== LOCATION_PREFIX.test(next.prefix)) return false;
+  if (comparePageLabels(current.lastPage, next.lastPage) > 0) return false;
+  const advance = parsePageNumber(next.lastPage) - parsePageNumber(current.lastPage);
+  return advance <= (isLocation ? MAX_LOCATION_ADVANCE : MAX_PAGE_ADVANCE);
 }
 
 function chooseLastPage(current: PageRange, next: PageRange | null): string | null {

@@ -1,4 +1,5 @@
 import { formatLocationLabel } from "@/domain/source/formatLocationLabel";
+import { parsePageNumber } from "@/domain/text/pageNumbers";
 import { parseRomanNumeral } from "@/domain/text/romanNumerals";
 
 import { isDeviceStatus } from "./isDeviceStatus";
@@ -43,7 +44,9 @@ export function readPageLabel(marginTexts: readonly string[]): string | null {
     ...marginTexts.map(parseEmbeddedLabel),
   ].filter((label) => label !== null);
   for (const label of labels) {
-    const facingLabel = labels.find((other) => getPageValue(other) === getPageValue(label) + 1);
+    const facingLabel = labels.find(
+      (other) => parsePageNumber(other) === parsePageNumber(label) + 1,
+    );
     if (facingLabel) return `${label}-${facingLabel}`;
   }
   // A speck is often misread as "i" or "l", so a label with digits takes priority.
@@ -56,8 +59,4 @@ function isArabicPageNumber(token: string): boolean {
 
 function isRomanPageNumber(token: string): boolean {
   return /^([a-z]+|[A-Z]+)$/.test(token) && parseRomanNumeral(token) !== null;
-}
-
-function getPageValue(label: string): number {
-  return parseRomanNumeral(label) ?? Number(label);
 }
