@@ -1,4 +1,5 @@
-const JAPANESE_CHARACTER =
+/** Printed Japanese includes the ideographic space and full-width letters, digits and marks. */
+const JAPANESE_OR_FULL_WIDTH_CHARACTER =
   /[\u3000-\u30ff\u3400-\u9fff\uf900-\ufaff\uff00-\uffef\u{20000}-\u{2ffff}]/u;
 const SENTENCE_END = /([.!?…。．！？][\s"'”’»)\]）]*|[」』])$/;
 /** Bounds the match of SENTENCE_END on a long text. */
@@ -13,7 +14,7 @@ const CHARACTER_WIDTHS = [
 const DEFAULT_WIDTH = 0.52;
 
 export function containsJapanese(text: string): boolean {
-  return JAPANESE_CHARACTER.test(text);
+  return JAPANESE_OR_FULL_WIDTH_CHARACTER.test(text);
 }
 
 export function endsSentence(text: string): boolean {

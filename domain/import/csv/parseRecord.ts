@@ -1,12 +1,11 @@
 import type { NumericDateOrder } from "@/domain/import/parseCalendarDate";
 import { parseDateTime } from "@/domain/import/parseDateTime";
+import { removeThousandsSeparators } from "@/domain/import/removeThousandsSeparators";
 import type { Highlight } from "@/domain/import/types";
 import { formatLocationLabel } from "@/domain/source/formatLocationLabel";
 
 import { parseTagsCell, unescapeCell } from "./cellEncoding";
 import type { CsvField, CsvHeader } from "./findHeader";
-
-const THOUSANDS_SEPARATOR = /[,. ](?=\d{3}\b)/g;
 
 /** The non-blank values of one row. */
 type CsvRecord = Partial<Record<CsvField, string>>;
@@ -42,7 +41,7 @@ function parseLocation({ location, locationType = "location" }: CsvRecord): stri
   const type = locationType.toLowerCase();
   if (!location || (type !== "page" && type !== "location")) return null;
 
-  const position = Number(location.normalize("NFKC").replace(THOUSANDS_SEPARATOR, ""));
+  const position = Number(removeThousandsSeparators(location.normalize("NFKC")));
   if (!Number.isInteger(position)) return location;
   // Readwise writes 0 when a highlight has no location.
   if (position <= 0) return null;

@@ -1,4 +1,6 @@
 import { parseDateTime } from "@/domain/import/parseDateTime";
+import { removeThousandsSeparators } from "@/domain/import/removeThousandsSeparators";
+import { PAGE_NUMBER } from "@/domain/text/pageNumbers";
 
 import type { ClippingMetadata, LocationRange } from "./types";
 
@@ -12,7 +14,6 @@ const LOCATION_WORD =
   "location|loc\\.|position|pos\\.|posición|emplacement|posizione|locatie|posição|мест[ео]|位置";
 
 const RANGE_SEPARATOR = " ?(?:[-–]|t/m) ?";
-const PAGE_NUMBER = "(\\d+|\\b[ivxlcdm]+\\b)";
 const PAGE_RANGE = `${PAGE_NUMBER}(?:${RANGE_SEPARATOR}${PAGE_NUMBER})?`;
 const PAGE_AFTER_WORD = new RegExp(`(?:${PAGE_WORD}) ?${PAGE_RANGE}`, "i");
 const PAGE_BEFORE_WORD = new RegExp(`${PAGE_RANGE} ?(?:ページ|页|頁)`, "i");
@@ -20,7 +21,6 @@ const LOCATIONS = new RegExp(
   `(?:${LOCATION_WORD}) ?(?:No\\.|#)? ?(\\d{1,9})(?:${RANGE_SEPARATOR}(\\d{1,9}))?`,
   "i",
 );
-const THOUSANDS_SEPARATOR = /(\d)[,.](?=\d{3}\b)/g;
 
 const MAX_METADATA_LINE_LENGTH = 300;
 
@@ -31,7 +31,7 @@ export function isMetadataLine(line: string): boolean {
 
 export function parseMetadataLine(metadataLine: string): ClippingMetadata {
   const line = metadataLine.normalize("NFKC").replace(/\s+/g, " ");
-  const positionText = line.replace(THOUSANDS_SEPARATOR, "$1");
+  const positionText = removeThousandsSeparators(line);
   return {
     kind: parseKind(line),
     page: parsePage(positionText),
