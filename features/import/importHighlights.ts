@@ -4,7 +4,7 @@ import { insertPhraseTags } from "@/database/queries/phraseTags";
 import { insertSources } from "@/database/queries/sources";
 import { appendTags, listTags } from "@/database/queries/tags";
 import type { QueryHandle } from "@/database/types";
-import type { ImportPlan, PlannedBook, TargetBook } from "@/domain/import/plan/types";
+import type { ImportPlan, PlannedBook } from "@/domain/import/plan/types";
 import { splitIntoBatches } from "@/domain/splitIntoBatches";
 import { getNewTagColor } from "@/domain/tag/tagColors";
 import type { Library } from "@/features/library/types";
@@ -60,16 +60,16 @@ async function insertNewBooks(
   { generateId, importedAt }: RowContext,
 ): Promise<LinkedHighlight[]> {
   const newBooks: NewBook[] = [];
-  function addNewBook({ title, author }: TargetBook): string {
-    const id = generateId();
-    newBooks.push({ id, title, author, createdAt: importedAt, updatedAt: importedAt });
-    return id;
+  const linkedHighlights: LinkedHighlight[] = [];
+  for (const { book, highlights } of plannedBooks) {
+    let bookId = book?.id ?? null;
+    if (book && bookId === null) {
+      bookId = generateId();
+      const { title, author } = book;
+      newBooks.push({ id: bookId, title, author, createdAt: importedAt, updatedAt: importedAt });
+    }
+    for (const highlight of highlights) linkedHighlights.push({ ...highlight, bookId });
   }
-
-  const linkedHighlights = plannedBooks.flatMap(({ book, highlights }) => {
-    const bookId = book && (book.id ?? addNewBook(book));
-    return highlights.map((highlight) => ({ ...highlight, bookId }));
-  });
   await insertBooks(handle, newBooks);
   return linkedHighlights;
 }
