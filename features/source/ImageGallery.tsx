@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { fitContainer, Gallery } from "react-native-zoom-toolkit";
 
+import { StatusView } from "@/components/shared/StatusView";
 import { StoredImage } from "@/features/library/StoredImage";
 
 interface Size {
@@ -22,6 +23,19 @@ function FittedImage({
 }): ReactElement {
   const { t } = useTranslation();
   const [aspectRatio, setAspectRatio] = useState(TYPICAL_PAGE_ASPECT_RATIO);
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+
+  if (hasLoadFailed) {
+    return (
+      <View style={{ width: container.width, height: container.height }}>
+        <StatusView
+          graphic="image-outline"
+          title={t("sources.missingImage.title")}
+          message={t("sources.missingImage.message")}
+        />
+      </View>
+    );
+  }
   return (
     <StoredImage
       fileName={imagePath}
@@ -31,6 +45,7 @@ function FittedImage({
       allowDownscaling={false}
       contentFit="contain"
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      onError={() => setHasLoadFailed(true)}
       style={fitContainer(aspectRatio, container)}
     />
   );

@@ -15,11 +15,9 @@ export function PageThumbnail({ imagePath, width }: PageThumbnailProps): ReactEl
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.frame, { width, height: width * 1.36 }]}>
-      {imagePath ? (
-        <StoredImage fileName={imagePath} style={StyleSheet.absoluteFill} />
-      ) : (
-        <Icon name="document-text-outline" color="textTertiary" />
-      )}
+      {/* The image covers the icon, unless its file is missing. */}
+      <Icon name={imagePath ? "image-outline" : "document-text-outline"} color="textTertiary" />
+      {imagePath && <StoredImage fileName={imagePath} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -45,7 +45,11 @@ export function UnlinkedSourceList(): ReactElement {
     <QueryView query={sourcesQuery} skeleton={<Skeleton hasCovers />}>
       {(sources) =>
         sources.length === 0 ? (
-          <StatusView graphic="documents-outline" title={t("sources.unlinked.empty")} />
+          <StatusView
+            graphic="documents-outline"
+            title={t("sources.unlinked.emptyTitle")}
+            message={t("sources.unlinked.emptyMessage")}
+          />
         ) : (
           <FlashList
             data={sources}

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "@/tests/support/renderApp";
 import { seedPhrase, seedSource } from "@/tests/support/seedLibrary";
@@ -148,4 +148,15 @@ test("a source with no book and no phrase is reachable from Books", async () => 
   await pressButton("Select phrases");
 
   expect(await screen.findByLabelText("Text to select from")).toHaveTextContent("A loose leaf.");
+});
+
+test("the viewer explains a page image that fails to load", async () => {
+  await openSourceFromPhrase();
+  await pressButton("Enlarge page image 1");
+
+  fireEvent(await screen.findByLabelText("Page image"), "error", {
+    nativeEvent: { error: "File not found" },
+  });
+
+  expect(await screen.findByText("This photo can’t be shown")).toBeOnTheScreen();
 });
