@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/primitives/Button";
 import { HeaderExitButton } from "@/components/shared/HeaderExitButton";
@@ -11,6 +12,7 @@ import { DetailScreen } from "@/features/shell/DetailScreen";
 import { CopyrightBanner } from "@/features/source/CopyrightBanner";
 import { useSourceContents } from "@/features/source/useSourceContents";
 import type { ScreenProps } from "@/navigation/types";
+import { spacing } from "@/theme";
 
 export function SelectPhrasesScreen({
   route,
@@ -50,7 +52,7 @@ export function SelectPhrasesScreen({
                   navigation.navigate("EditSource", { sourceId, returnRoute: "SelectPhrases" })
                 }
               />
-              {notice}
+              {copyrightNotice && <View style={styles.notice}>{notice}</View>}
             </StatusView>
           ) : (
             // An edit to the text invalidates the offsets of the current selection.
@@ -66,3 +68,7 @@ export function SelectPhrasesScreen({
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginTop: spacing.lg },
+});

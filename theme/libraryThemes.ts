@@ -24,7 +24,7 @@ export function createPaperTheme(scheme: ColorScheme): MD3Theme {
       surfaceVariant: colors.controlBackground,
       onSurface: colors.textPrimary,
       onSurfaceVariant: colors.textTertiary,
-      inverseSurface: colors.textPrimary,
+      inverseSurface: colors.toast,
       inverseOnSurface: colors.background,
       outline: colors.divider,
       error: colors.error,

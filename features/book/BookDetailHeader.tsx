@@ -62,7 +62,7 @@ export function BookDetailHeader({ contents, onAddPage }: BookDetailHeaderProps)
     },
     {
       label: t("books.detail.export"),
-      icon: "download-outline",
+      icon: "share-outline",
       onPress: () => navigation.navigate("Export", { bookId }),
     },
     {

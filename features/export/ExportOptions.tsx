@@ -10,6 +10,7 @@ import { RowGroup } from "@/components/shared/RowGroup";
 import { StatusView } from "@/components/shared/StatusView";
 import { EXPORT_FORMATS, type ExportFormat } from "@/domain/export/types";
 import { BookCover } from "@/features/book/BookCover";
+import { useIsNarrowWindow } from "@/theme";
 
 import type { ExportSummary } from "./useExportSummary";
 
@@ -32,6 +33,7 @@ export function ExportOptions({
   onConfirm,
 }: ExportOptionsProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   if (phraseCount === 0) {
     return (
       <StatusView
@@ -45,7 +47,9 @@ export function ExportOptions({
   return (
     <>
       <StatusView
-        graphic={book ? <BookCover book={book} width={84} /> : "share-outline"}
+        graphic={
+          book ? <BookCover book={book} width={isNarrowWindow ? 56 : 84} /> : "share-outline"
+        }
         title={t(book ? "export.options.bookTitle" : "export.options.libraryTitle")}
         message={t("export.options.message", { count: phraseCount })}
       >

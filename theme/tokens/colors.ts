@@ -14,6 +14,8 @@ export const lightColors = {
   marker: "#FCE37D",
   error: "#C32C41",
   backdrop: "#00000075",
+  // Lighter than the text, so that a toast also shows over the dark camera.
+  toast: "#3E4246",
 };
 
 export type ThemeColors = typeof lightColors;
@@ -35,6 +37,7 @@ export const darkColors: ThemeColors = {
   marker: "#FCE37D",
   error: "#FF8A98",
   backdrop: "#000000A6",
+  toast: "#F5F6F7",
 };
 
 /** Cloth colours for books without a thumbnail. Each has 4.5:1 contrast with `COVER_TEXT_COLOR`. */
