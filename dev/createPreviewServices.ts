@@ -1,3 +1,5 @@
+import { NewerFormatError } from "@/database/applyMigrations";
+import { MIGRATIONS } from "@/database/migrations";
 import { clipboard } from "@/services/device/clipboard";
 import { connectivityMonitor } from "@/services/device/connectivityMonitor";
 import { haptics } from "@/services/device/haptics";
@@ -8,6 +10,7 @@ import type { PhotoPicker, Services, SqlConnection, TextRecognizer } from "@/ser
 
 import { SampleCameraPreview } from "./camera/SampleCameraPreview";
 import { FakeBookSearch } from "./FakeBookSearch";
+import { injectFault } from "./injectFault";
 import { loadTextRecognizer } from "./ocr/textRecognizer";
 import { getPreviewOption } from "./previewOptions";
 import { backupStore } from "./services/backupStore";
@@ -26,19 +29,22 @@ const failingTextRecognizer: TextRecognizer = {
   recognizeText: () => Promise.reject(new Error("Simulated failure: ocr=failed")),
 };
 
-let shouldFailNextOpen = getPreviewOption("database") === "failed";
-
 async function openConnection(): Promise<SqlConnection> {
-  if (shouldFailNextOpen) {
-    shouldFailNextOpen = false;
-    throw new Error("Simulated failure: database=failed");
+  if (getPreviewOption("schema") === "newer") {
+    throw new NewerFormatError(MIGRATIONS.length + 1, MIGRATIONS.length);
   }
-  return openLibraryConnection();
+  const connection = await openLibraryConnection();
+  return { ...connection, executeStatement: injectFault("database", connection.executeStatement) };
+}
+
+async function isCameraGranted(): Promise<boolean> {
+  const cameraOption = getPreviewOption("camera");
+  if (cameraOption === "failed") throw new Error("Simulated failure: camera=failed");
+  return cameraOption !== "denied";
 }
 
 /** The device's adapters where they work in a browser, and stand-ins where they do not. */
 export async function createPreviewServices(): Promise<Services> {
-  const isCameraGranted = getPreviewOption("camera") !== "denied";
   return {
     openConnection,
     generateId: () => crypto.randomUUID(),
@@ -49,17 +55,22 @@ export async function createPreviewServices(): Promise<Services> {
         appearance === "system" ? "light dark" : appearance;
     },
     openSystemSettings: async () => window.alert("On a phone, this opens the system settings."),
-    backupStore,
-    bookSearch: new FakeBookSearch(getPreviewOption("bookSearch") ?? "success"),
-    cameraPermission: {
-      isGranted: async () => isCameraGranted,
-      requestAccess: async () => isCameraGranted,
+    backupStore: {
+      ...backupStore,
+      // The browser's copy of an empty file gets a header, so it would not be reported as empty.
+      openCopy: (file) =>
+        file.byteCount === 0 ? backupStore.createFile() : backupStore.openCopy(file),
     },
+    bookSearch: new FakeBookSearch(getPreviewOption("bookSearch") ?? "success"),
+    cameraPermission: { isGranted: isCameraGranted, requestAccess: isCameraGranted },
     clipboard,
     connectivityMonitor,
     filePicker,
     haptics,
-    imageProcessor,
+    imageProcessor: {
+      prepareImage: injectFault("images", imageProcessor.prepareImage),
+      rotateImage: injectFault("images", imageProcessor.rotateImage),
+    },
     imageStore: await openImageStore(),
     photoPicker: getPreviewOption("photos") === "denied" ? deniedPhotoPicker : photoPicker,
     shareSheet,

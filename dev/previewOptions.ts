@@ -1,13 +1,18 @@
 import { BOOK_SEARCH_MODES } from "./FakeBookSearch";
 
+const FAULTS = ["failed", "storageFull", "slow", "stalled"] as const;
+
 /** The preview's URL query parameters. */
 export const PREVIEW_OPTIONS = {
   library: { values: ["sample", "extremes"], description: "Fills an empty library" },
   bookSearch: { values: BOOK_SEARCH_MODES, description: "Sets how book search responds" },
-  camera: { values: ["denied"], description: "Denies camera access" },
+  camera: { values: ["denied", "failed"], description: "Makes the camera unavailable" },
   photos: { values: ["denied"], description: "Denies photo access" },
   ocr: { values: ["failed"], description: "Makes text recognition fail" },
-  database: { values: ["failed"], description: "Makes the first database open fail" },
+  schema: { values: ["newer"], description: "Reports a newer library format" },
+  database: { values: FAULTS, description: "Disrupts SQL statements" },
+  files: { values: FAULTS, description: "Disrupts file reads and writes" },
+  images: { values: FAULTS, description: "Disrupts image processing" },
 } as const;
 
 type OptionName = keyof typeof PREVIEW_OPTIONS;

@@ -1,5 +1,6 @@
 import { MAX_LENGTH } from "@/domain/limits";
 import { DEFAULT_TAGS } from "@/domain/tag/defaultTags";
+import { LARGE_BOOK_PAGE_COUNT } from "@/features/source/claimCopyrightNotice";
 
 import type { SampleLibrary } from "./types";
 
@@ -50,6 +51,17 @@ export const EXTREMES_LIBRARY: SampleLibrary = {
           ],
         },
       ],
+    },
+    {
+      title: "A Hundred Evenings",
+      author: "Edith Farthing",
+      // One more page raises the large-book copyright notice.
+      sources: Array.from({ length: LARGE_BOOK_PAGE_COUNT }, (_, index) => ({
+        kind: "typed",
+        pageLabel: String(index + 1),
+        ageInDays: 2,
+        segments: [LOG_ENTRY.trim()],
+      })),
     },
   ],
 };

@@ -24,7 +24,7 @@ export async function loadSampleLibrary(
   services: Services,
   name: keyof typeof LIBRARIES,
 ): Promise<void> {
-  // Not services.openConnection: the failure that ?database=failed simulates is for the app.
+  // Not services.openConnection: the faults that ?database simulates are for the app.
   const connection = await openLibraryConnection();
   const language = resolveLanguage("system", services.getSystemLanguageTags());
   const { database } = await openLibrary(

@@ -1,3 +1,4 @@
+import { injectFault } from "@/dev/injectFault";
 import type { FilePicker, PickedFile } from "@/services/types";
 
 import { downloadFile, downloadText } from "./download";
@@ -17,11 +18,14 @@ async function pickFile(): Promise<PickedFile | null> {
   return {
     uri: URL.createObjectURL(file),
     byteCount: file.size,
-    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    readBytes: injectFault("files", async () => new Uint8Array(await file.arrayBuffer())),
   };
 }
 
 export const filePicker: FilePicker = {
   pickFile,
-  pickDirectory: async () => ({ writeText: downloadText, copyFile: downloadFile }),
+  pickDirectory: async () => ({
+    writeText: injectFault("files", downloadText),
+    copyFile: injectFault("files", downloadFile),
+  }),
 };

@@ -2,6 +2,7 @@ import {
   getVisibleText,
   openTab,
   pressButton,
+  pressControl,
   pressMenuItem,
   pressText,
   typeText,
@@ -13,14 +14,22 @@ test("books", async ({ page, t, saveScreenshot }) => {
   await page.goto("/?library=sample");
   await openTab(page, t("common.screenNames.Books"));
   await saveScreenshot("books");
-  await pressText(page, t("sources.unlinked.title"));
-  await saveScreenshot("books-unlinked-pages");
-  await pressButton(page, t("common.backTo", { screenName: t("common.screenNames.Books") }));
   await typeText(page, t("books.list.filter"), "zzz");
   await saveScreenshot("books-no-matches");
   await pressButton(page, t("common.clearSearch"));
   await pressText(page, "The Winter Orchard");
   await saveScreenshot("book-detail");
+  await pressText(page, /^Read in two evenings/);
+  await saveScreenshot("book-comment");
+  await pressButton(page, t("common.save"));
+  await pressButton(page, t("common.moreActions"));
+  await saveScreenshot("book-menu");
+  await pressControl(page, "menuitem", t("common.edit"));
+  await saveScreenshot("book-edit");
+  await pressButton(page, t("books.form.photographCover"));
+  await saveScreenshot("capture-cover");
+  await pressButton(page, t("common.close"));
+  await pressButton(page, t("common.cancel"));
   await pressMenuItem(page, t("common.moreActions"), t("books.detail.delete"));
   await saveScreenshot("book-delete");
 });
@@ -33,6 +42,8 @@ test("book search", async ({ page, t, saveScreenshot }) => {
   await saveScreenshot("book-search-idle");
   await pressButton(page, t("books.scanner.title"));
   await saveScreenshot("barcode-scanner");
+  await pressButton(page, /^Scan barcode 192/);
+  await saveScreenshot("barcode-not-isbn");
   await pressButton(page, t("common.close"));
   await typeText(page, t("books.search.field"), "zzz");
   await getVisibleText(page, t("books.search.noMatchTitle")).waitFor();
@@ -44,6 +55,21 @@ test("book search", async ({ page, t, saveScreenshot }) => {
   await saveScreenshot("book-form");
   await pressButton(page, t("books.form.save"));
   await saveScreenshot("book-detail-empty");
+  await pressMenuItem(page, t("common.moreActions"), t("books.detail.delete"));
+  await saveScreenshot("book-delete-empty");
+});
+
+test("manual entry", async ({ page, t, saveScreenshot }) => {
+  await page.goto("/?library=sample");
+  await openTab(page, t("common.screenNames.Books"));
+  await pressButton(page, t("books.search.title"));
+  await pressButton(page, t("books.search.enterManually"));
+  await pressButton(page, t("books.form.save"));
+  await saveScreenshot("book-form-error");
+  await typeText(page, t("books.form.title"), "The Winter Orchard");
+  await typeText(page, t("books.form.author"), "Maren Ashby");
+  await pressButton(page, t("books.form.save"));
+  await saveScreenshot("book-duplicate", { expectedText: t("books.duplicate.title") });
 });
 
 for (const mode of ["timeout", "networkError", "errorStatus"] as const) {
@@ -61,17 +87,3 @@ for (const mode of ["timeout", "networkError", "errorStatus"] as const) {
     await saveScreenshot(`book-search-${expectedStates[mode].name}`);
   });
 }
-
-test("tags", async ({ page, t, saveScreenshot }) => {
-  await page.goto("/?library=sample");
-  await openTab(page, t("common.screenNames.Tags"));
-  await saveScreenshot("tags");
-  await pressButton(page, t("tags.newTag"));
-  await typeText(page, t("tags.form.name"), t("tags.defaultNames.life"));
-  await pressButton(page, t("tags.form.save"));
-  await saveScreenshot("tag-form");
-  await typeText(page, t("tags.form.name"), "Openings");
-  await pressButton(page, t("tags.form.save"));
-  await pressButton(page, t("tags.list.restoreDefaults"));
-  await saveScreenshot("tags-toast");
-});

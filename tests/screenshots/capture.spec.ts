@@ -9,6 +9,7 @@ import {
 } from "@/tests/support/pageActions";
 
 import { test } from "./fixtures";
+import { openAddOption } from "./previewActions";
 
 test("camera to phrase", async ({ page, t, saveScreenshot }) => {
   await page.goto("/?library=sample");
@@ -46,8 +47,7 @@ test("camera to phrase", async ({ page, t, saveScreenshot }) => {
 
 test("typed text", async ({ page, t, saveScreenshot }) => {
   await page.goto("/");
-  await pressButton(page, t("capture.addPage"));
-  await pressText(page, t("capture.addSheet.typed.title"));
+  await openAddOption(page, t, "typed");
   await saveScreenshot("editor-typed");
   await typeText(page, t("sources.form.pageLabel"), "1".repeat(21));
   await pressButton(page, t("sources.form.save"));
@@ -58,26 +58,33 @@ test("typed text", async ({ page, t, saveScreenshot }) => {
   await saveScreenshot("select-whole-text");
 });
 
-test("failed recognition", async ({ page, t, saveScreenshot }) => {
-  await page.goto("/?ocr=failed");
-  await pressButton(page, t("capture.addPage"));
-  await pressText(page, t("capture.addSheet.camera.title"));
+test("two pages", async ({ page, t, saveScreenshot }) => {
+  await page.goto("/");
+  await openAddOption(page, t, "camera");
   await pressButton(page, t("capture.camera.shutter"));
   await pressButton(page, t("capture.editor.addNextPage"));
+  await pressButton(page, "Turn the sample page");
+  await saveScreenshot("capture-next-page");
   await pressButton(page, t("capture.camera.shutter"));
-  await getControl(page, "button", t("sources.enlargeImage", { position: 2 })).waitFor();
-  await saveScreenshot("editor-no-text");
-  await page.reload();
-  await getVisibleText(page, t("capture.storedDraft.title")).waitFor();
-  await saveScreenshot("stored-draft");
+  await pressButton(page, t("sources.enlargeImage", { position: 2 }));
+  await saveScreenshot("image-viewer-two-pages");
+  await pressButton(page, t("common.close"));
+  await saveScreenshot("editor-two-pages", { expectedText: t("capture.editor.hint") });
+  await pressButton(page, t("capture.editor.keepLineBreaks"));
+  await saveScreenshot("editor-line-breaks");
+  await typeText(page, t("sources.form.text"), "An orchard is a letter written very slowly.");
+  await pressButton(page, t("capture.editor.rotate"));
+  await saveScreenshot("editor-replace-edits");
+  await pressButton(page, t("capture.replaceEdits.dismiss"));
+  await pressButton(page, t("common.cancel"));
+  await saveScreenshot("editor-discard");
 });
 
-test("denied permissions", async ({ page, t, saveScreenshot }) => {
-  await page.goto("/?camera=denied&photos=denied");
-  for (const kind of ["camera", "photo"] as const) {
-    await pressButton(page, t("capture.addPage"));
-    await pressText(page, t(`capture.addSheet.${kind}.title`));
-    await saveScreenshot(`${kind}-denied`);
-    await pressButton(page, t("common.notNow"));
-  }
+test("empty clipboard", async ({ page, t, saveScreenshot }) => {
+  await page.goto("/");
+  await openAddOption(page, t, "typed");
+  await pressButton(page, t("capture.editor.paste"));
+  await saveScreenshot("editor-nothing-to-paste", {
+    expectedText: t("capture.editor.nothingToPaste"),
+  });
 });

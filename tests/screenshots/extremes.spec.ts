@@ -1,4 +1,11 @@
-import { openTab, pressButton, pressMenuItem, pressText } from "@/tests/support/pageActions";
+import {
+  getControl,
+  openTab,
+  pressButton,
+  pressMenuItem,
+  pressText,
+  typeText,
+} from "@/tests/support/pageActions";
 
 import { test } from "./fixtures";
 
@@ -22,6 +29,10 @@ test("longest source", async ({ page, t, saveScreenshot }) => {
   await saveScreenshot("extreme-source-detail");
   await pressButton(page, t("sources.editText"));
   await saveScreenshot("extreme-source-edit");
+  await pressButton(page, t("common.cancel"));
+  await pressButton(page, t("sources.select.title"));
+  await getControl(page, "textbox", t("sources.select.textLabel")).selectText();
+  await saveScreenshot("extreme-selection", { expectedText: t("sources.select.tooLong") });
 });
 
 test("longest title", async ({ page, t, saveScreenshot }) => {
@@ -34,4 +45,14 @@ test("longest title", async ({ page, t, saveScreenshot }) => {
   await saveScreenshot("extreme-book-detail");
   await pressMenuItem(page, t("common.moreActions"), t("books.detail.delete"));
   await saveScreenshot("extreme-book-delete");
+});
+
+test("large book", async ({ page, t, saveScreenshot }) => {
+  await openTab(page, t("common.screenNames.Books"));
+  await pressText(page, "Edith Farthing");
+  await pressButton(page, t("books.detail.addPage"));
+  await pressText(page, t("capture.addSheet.typed.title"));
+  await typeText(page, t("sources.form.text"), "The lamp was lit at the usual hour.");
+  await pressButton(page, t("sources.form.save"));
+  await saveScreenshot("extreme-large-book-notice", { expectedText: t("common.gotIt") });
 });

@@ -5,6 +5,7 @@ import type { TFunction } from "i18next";
 
 import { resolveLanguage } from "@/domain/settings/resolveLanguage";
 import { createI18n } from "@/i18n/createI18n";
+import { getVisibleText } from "@/tests/support/pageActions";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 
@@ -23,11 +24,18 @@ async function waitForStableFrame(page: Page) {
     .toBe(true);
 }
 
+interface ScreenshotOptions {
+  /** Text that identifies the state. The capture waits for it. */
+  expectedText?: string;
+  /** Captures at once, without waiting for a stable frame. */
+  isTransient?: boolean;
+}
+
 interface ScreenshotFixtures {
   /** The app's strings in the project's language. */
   t: TFunction;
-  /** Writes screenshots/<project>/<name>.png. A transient state is captured without waiting. */
-  saveScreenshot: (name: string, options?: { isTransient: boolean }) => Promise<void>;
+  /** Writes screenshots/<project>/<name>.png. */
+  saveScreenshot: (name: string, options?: ScreenshotOptions) => Promise<void>;
 }
 
 export const test = baseTest.extend<ScreenshotFixtures>({
@@ -39,6 +47,7 @@ export const test = baseTest.extend<ScreenshotFixtures>({
   t: ({ locale }, runTest) => runTest(createI18n(resolveLanguage("system", [locale ?? ""])).t),
   saveScreenshot: ({ page }, runTest, { project }) =>
     runTest(async (name, options) => {
+      if (options?.expectedText) await getVisibleText(page, options.expectedText).waitFor();
       // A phone has no pointer, so nothing may show a hover state.
       await page.mouse.move(0, 0);
       if (!options?.isTransient) await waitForStableFrame(page);

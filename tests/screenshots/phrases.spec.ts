@@ -8,8 +8,7 @@ import {
 } from "@/tests/support/pageActions";
 
 import { test } from "./fixtures";
-
-const NEWEST_PHRASE = /^Most of what looks sudden/;
+import { NEWEST_PHRASE, setPreviewOptions } from "./previewActions";
 
 test("phrase list", async ({ page, t, saveScreenshot }) => {
   await page.goto("/?library=sample");
@@ -25,6 +24,11 @@ test("phrase list", async ({ page, t, saveScreenshot }) => {
   await saveScreenshot("phrases-selection");
   await pressButton(page, t("phrases.selection.delete"));
   await saveScreenshot("phrases-delete");
+  await pressButton(page, t("common.cancel"));
+  await pressButton(page, t("phrases.selection.tag"));
+  await saveScreenshot("phrases-tag-selection");
+  await pressButton(page, t("tags.newTag"));
+  await saveScreenshot("tag-picker-new-tag");
 });
 
 test("phrase search", async ({ page, t, saveScreenshot }) => {
@@ -43,7 +47,9 @@ test("phrase detail", async ({ page, t, saveScreenshot }) => {
   await pressButton(page, t("phrases.detail.viewImage"));
   await saveScreenshot("image-viewer");
   await pressButton(page, t("common.close"));
-  await pressMenuItem(page, t("common.moreActions"), t("phrases.image.title"));
+  await pressButton(page, t("common.moreActions"));
+  await saveScreenshot("phrase-menu");
+  await pressControl(page, "menuitem", t("phrases.image.title"));
   for (const styleName of ["paper", "ink", "teal"] as const) {
     await pressControl(page, "radio", t(`phrases.image.styles.${styleName}`));
     await saveScreenshot(`quote-image-${styleName}`);
@@ -51,21 +57,34 @@ test("phrase detail", async ({ page, t, saveScreenshot }) => {
   await pressButton(page, t("common.close"));
   await pressMenuItem(page, t("common.moreActions"), t("phrases.actions.editText"));
   await saveScreenshot("phrase-edit-text");
+  await typeText(page, t("phrases.detail.text"), "");
+  await pressButton(page, t("common.save"));
+  await saveScreenshot("phrase-edit-text-error");
 });
 
-test("changed passage", async ({ page, t, saveScreenshot }) => {
+test("saving a quote image", async ({ page, t, saveScreenshot }) => {
+  await page.goto("/?library=sample&files=failed");
+  await pressText(page, /^雨の音は/);
+  await pressMenuItem(page, t("common.moreActions"), t("phrases.image.title"));
+  await pressButton(page, t("common.save"));
+  await saveScreenshot("quote-image-failure", { expectedText: t("common.actionFailed") });
+  await setPreviewOptions(page, "");
+  await pressButton(page, t("common.save"));
+  await saveScreenshot("quote-image-saved", {
+    expectedText: t("phrases.image.saved", { fileName: "keepline-quote.png" }),
+  });
+});
+
+test("phrase without a note", async ({ page, t, saveScreenshot }) => {
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
   await page.goto("/?library=sample");
-  await pressText(page, NEWEST_PHRASE);
-  await pressButton(page, t("phrases.detail.openPage"));
-  await saveScreenshot("source-detail");
-  await pressButton(page, t("sources.editText"));
-  await saveScreenshot("source-edit");
-  await typeText(page, t("sources.form.text"), "Much of what looks sudden was long in coming.");
-  await pressButton(page, t("sources.form.save"));
-  await pressButton(page, t("common.backTo", { screenName: t("common.screenNames.PhraseDetail") }));
-  await saveScreenshot("phrase-passage-changed");
-  await pressButton(page, t("phrases.detail.selectAgain"));
-  await saveScreenshot("select-again");
+  await pressText(page, /^雨の音は/);
+  await saveScreenshot("phrase-detail-japanese");
+  await pressButton(page, t("phrases.detail.addNote"));
+  await saveScreenshot("phrase-edit-note");
+  await pressButton(page, t("common.save"));
+  await pressButton(page, t("phrases.share.copy"));
+  await saveScreenshot("phrase-copied", { expectedText: t("phrases.share.copied") });
 });
 
 test("daily review", async ({ page, t, saveScreenshot }) => {
