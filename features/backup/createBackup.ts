@@ -3,7 +3,7 @@ import { format } from "date-fns/format";
 import { copyTables, countAllRows } from "@/database/backup/copyTables";
 import { countBackupContents, type ContentCounts } from "@/database/backup/countContents";
 import { createBackupSchema } from "@/database/backup/format";
-import { insertBackupImage } from "@/database/backup/images";
+import { prepareImageInsert } from "@/database/backup/images";
 import type { HandlePair } from "@/database/backup/transfer";
 import { validateBackup } from "@/database/backup/validateBackup";
 import { createDatabase } from "@/database/createDatabase";
@@ -42,10 +42,11 @@ async function copyLibrary(
   const tracker = createWorkTracker({ rowCount, imageCount: fileNames.length }, reportProgress);
 
   await copyTables(handles, tracker.completeRows);
+  const insertImage = prepareImageInsert(handles.backup);
   for (const fileName of fileNames) {
     const bytes = await imageStore.readBytes(fileName);
     // An empty file is no image, and expo-sqlite can bind it as NULL.
-    if (bytes.length > 0) await insertBackupImage(handles.backup, fileName, bytes);
+    if (bytes.length > 0) await insertImage(fileName, bytes);
     await tracker.completeImage();
   }
 }

@@ -1,5 +1,5 @@
 import { countContents, type ContentCounts } from "@/database/backup/countContents";
-import { listBackupFileNames, readBackupImage } from "@/database/backup/images";
+import { listBackupFileNames, prepareImageRead } from "@/database/backup/images";
 import { mergeRows } from "@/database/backup/mergeRows";
 import { mergeTags } from "@/database/backup/mergeTags";
 import { countRowsToMerge, listUpdatedFileNames } from "@/database/backup/planMerge";
@@ -65,9 +65,10 @@ async function restoreContent(
   await restoreRows(handles, plan, tracker.completeRows);
 
   const neededFileNames = new Set(await listReferencedFileNames(local));
+  const readImage = prepareImageRead(backup);
   for (const fileName of backupFileNames) {
     if (neededFileNames.has(fileName) && !keptFileNames.has(fileName)) {
-      await images.writeBytes(fileName, await readBackupImage(backup, fileName));
+      await images.writeBytes(fileName, await readImage(fileName));
     }
     await tracker.completeImage();
   }

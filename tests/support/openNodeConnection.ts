@@ -15,13 +15,13 @@ export function openNodeConnection(filePath = ":memory:"): SqlConnection {
   // libsql turns foreign keys on by default, and expo-sqlite does not.
   database.exec("PRAGMA foreign_keys = OFF");
 
-  // libsql cannot finalize a statement, so each holds its bound image until it is garbage collected.
-  let lastInsert: { statement: string; prepared: SqliteDatabase.Statement } | undefined;
+  // libsql cannot finalize a statement, so each holds its image until it is garbage collected.
+  let lastStatement: { statement: string; prepared: SqliteDatabase.Statement } | undefined;
   function prepareStatement(statement: string): SqliteDatabase.Statement {
-    if (lastInsert?.statement === statement) return lastInsert.prepared;
-    const prepared = database.prepare(statement);
-    if (statement.startsWith("insert")) lastInsert = { statement, prepared };
-    return prepared;
+    if (lastStatement?.statement !== statement) {
+      lastStatement = { statement, prepared: database.prepare(statement) };
+    }
+    return lastStatement.prepared;
   }
 
   return {
@@ -36,7 +36,7 @@ export function openNodeConnection(filePath = ":memory:"): SqlConnection {
       return [];
     },
     async close() {
-      lastInsert = undefined;
+      lastStatement = undefined;
       database.close();
     },
   };
