@@ -55,12 +55,7 @@ export async function createPreviewServices(): Promise<Services> {
         appearance === "system" ? "light dark" : appearance;
     },
     openSystemSettings: async () => window.alert("On a phone, this opens the system settings."),
-    backupStore: {
-      ...backupStore,
-      // The browser's copy of an empty file gets a header, so it would not be reported as empty.
-      openCopy: (file) =>
-        file.byteCount === 0 ? backupStore.createFile() : backupStore.openCopy(file),
-    },
+    backupStore,
     bookSearch: new FakeBookSearch(getPreviewOption("bookSearch") ?? "success"),
     cameraPermission: { isGranted: isCameraGranted, requestAccess: isCameraGranted },
     clipboard,

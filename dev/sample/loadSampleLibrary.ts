@@ -1,6 +1,6 @@
 import { listBooks } from "@/database/queries/books";
 import { countPhrases } from "@/database/queries/phrases";
-import { countPages } from "@/database/queries/sources";
+import { countPageSources } from "@/database/queries/sources";
 import type { QueryHandle } from "@/database/types";
 import { resolveLanguage } from "@/domain/settings/resolveLanguage";
 import { openLibrary } from "@/features/library/openLibrary";
@@ -16,7 +16,7 @@ const LIBRARIES = { sample: SAMPLE_LIBRARY, extremes: EXTREMES_LIBRARY };
 
 async function isLibraryEmpty(handle: QueryHandle): Promise<boolean> {
   const bookCount = (await listBooks(handle)).length;
-  return bookCount + (await countPages(handle, null)) + (await countPhrases(handle)) === 0;
+  return bookCount + (await countPageSources(handle, null)) + (await countPhrases(handle)) === 0;
 }
 
 /** Does nothing unless the library is empty. Call it before the app opens the database. */

@@ -27,8 +27,14 @@ function createBackupFile(database: SQLiteDatabase): BackupFile {
   };
 }
 
+async function createFile(): Promise<BackupFile> {
+  return createBackupFile(await openDatabaseAsync(":memory:", OPEN_OPTIONS));
+}
+
 /** In a browser, a deserialised database overruns its buffer when it grows, so it is copied. */
 async function openCopy(pickedFile: PickedFile): Promise<BackupFile> {
+  // The copy of an empty file would get a header, and so would not be reported as empty.
+  if (pickedFile.byteCount === 0) return createFile();
   const sourceDatabase = await deserializeDatabaseAsync(await pickedFile.readBytes(), OPEN_OPTIONS);
   const destDatabase = await openDatabaseAsync(":memory:", OPEN_OPTIONS);
   try {
@@ -42,7 +48,4 @@ async function openCopy(pickedFile: PickedFile): Promise<BackupFile> {
   return createBackupFile(destDatabase);
 }
 
-export const backupStore: BackupStore = {
-  createFile: async () => createBackupFile(await openDatabaseAsync(":memory:", OPEN_OPTIONS)),
-  openCopy,
-};
+export const backupStore: BackupStore = { createFile, openCopy };
