@@ -31,5 +31,5 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: { marginHorizontal: spacing.lg, borderRadius: radius.menu },
+  toast: { margin: spacing.lg, borderRadius: radius.menu },
 });
