@@ -45,7 +45,7 @@ export async function getSource(handle: QueryHandle, sourceId: string): Promise<
 }
 
 /** The pages of a book in reading order, or for a null `bookId` those without one, newest first. */
-export async function listPages(
+export async function listPageSources(
   handle: QueryHandle,
   bookId: string | null,
 ): Promise<SourceSummary[]> {
@@ -65,7 +65,10 @@ export async function listPages(
   return pages.sort((first, second) => comparePageLabels(first.pageLabel, second.pageLabel));
 }
 
-export async function countPages(handle: QueryHandle, bookId: string | null): Promise<number> {
+export async function countPageSources(
+  handle: QueryHandle,
+  bookId: string | null,
+): Promise<number> {
   return handle.$count(sources, isPageOfBook(bookId));
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/primitives/Icon";
 import { ListRow } from "@/components/shared/ListRow";
-import { countPages } from "@/database/queries/sources";
+import { countPageSources } from "@/database/queries/sources";
 import { useLibraryQuery } from "@/features/library/useLibraryQuery";
 import { useRootNavigation } from "@/features/shell/useRootNavigation";
 
@@ -12,7 +12,7 @@ export function UnlinkedSourcesRow(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { data: pageCount } = useLibraryQuery(["unlinkedSourceCount"], (handle) =>
-    countPages(handle, null),
+    countPageSources(handle, null),
   );
   if (!pageCount) return null;
 

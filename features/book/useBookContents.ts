@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 
 import { countPhrasesOfBook, getBook } from "@/database/queries/books";
 import { listTagIdsOfBook } from "@/database/queries/phraseTags";
-import { listPages, type SourceSummary } from "@/database/queries/sources";
+import { listPageSources, type SourceSummary } from "@/database/queries/sources";
 import { listTags } from "@/database/queries/tags";
 import type { Book, Tag } from "@/database/types";
 import { useLibraryQuery } from "@/features/library/useLibraryQuery";
@@ -22,7 +22,7 @@ export function useBookContents(bookId: string): UseQueryResult<BookContents | n
     const tagIds = new Set(await listTagIdsOfBook(handle, bookId));
     return {
       book,
-      pages: await listPages(handle, bookId),
+      pages: await listPageSources(handle, bookId),
       phraseCount: await countPhrasesOfBook(handle, bookId),
       tags: (await listTags(handle)).filter((tag) => tagIds.has(tag.id)),
     };

@@ -1,7 +1,7 @@
 import { updateBook } from "@/database/queries/books";
 import { deletePhrases } from "@/database/queries/phrases";
 import { searchPhrases } from "@/database/queries/searchPhrases";
-import { countPages, listPages } from "@/database/queries/sources";
+import { countPageSources, listPageSources } from "@/database/queries/sources";
 import { isStorageFullError } from "@/features/library/isStorageFullError";
 import type { Library } from "@/features/library/types";
 import { TaskCancelledError } from "@/features/task/taskControl";
@@ -101,8 +101,8 @@ test("imported sources are neither listed nor counted as pages", async () => {
 
   await importFile(library, createNumberedCsv(101));
 
-  expect(await library.database.runQuery((handle) => listPages(handle, bookId))).toEqual([]);
-  expect(await library.database.runQuery((handle) => countPages(handle, bookId))).toBe(0);
+  expect(await library.database.runQuery((handle) => listPageSources(handle, bookId))).toEqual([]);
+  expect(await library.database.runQuery((handle) => countPageSources(handle, bookId))).toBe(0);
 });
 
 test("an imported source is deleted with its phrase", async () => {

@@ -8,7 +8,7 @@ import { BottomInset } from "@/components/shared/BottomInset";
 import { ImageRow } from "@/components/shared/ImageRow";
 import { Skeleton } from "@/components/shared/Skeleton";
 import { StatusView } from "@/components/shared/StatusView";
-import { listPages, type SourceSummary } from "@/database/queries/sources";
+import { listPageSources, type SourceSummary } from "@/database/queries/sources";
 import { QueryView } from "@/features/library/QueryView";
 import { useLibraryQuery } from "@/features/library/useLibraryQuery";
 import { useRootNavigation } from "@/features/shell/useRootNavigation";
@@ -40,7 +40,9 @@ function SourceRow({ source }: { source: SourceSummary }): ReactElement {
 
 export function UnlinkedSourceList(): ReactElement {
   const { t } = useTranslation();
-  const sourcesQuery = useLibraryQuery(["unlinkedSources"], (handle) => listPages(handle, null));
+  const sourcesQuery = useLibraryQuery(["unlinkedSources"], (handle) =>
+    listPageSources(handle, null),
+  );
   return (
     <QueryView query={sourcesQuery} skeleton={<Skeleton hasCovers />}>
       {(sources) =>

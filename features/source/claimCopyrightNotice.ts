@@ -1,6 +1,6 @@
 import { getBook, updateBook } from "@/database/queries/books";
 import { getSettings, updateSettings } from "@/database/queries/settings";
-import { countPages } from "@/database/queries/sources";
+import { countPageSources } from "@/database/queries/sources";
 import type { QueryHandle } from "@/database/types";
 import type { CopyrightNotice } from "@/domain/source/types";
 
@@ -18,7 +18,7 @@ export async function claimCopyrightNotice(
 
   const book = bookId === null ? null : await getBook(handle, bookId);
   if (!book || book.copyrightNoticeShown) return null;
-  if ((await countPages(handle, book.id)) <= LARGE_BOOK_PAGE_COUNT) return null;
+  if ((await countPageSources(handle, book.id)) <= LARGE_BOOK_PAGE_COUNT) return null;
   await updateBook(handle, book.id, { copyrightNoticeShown: true });
   return "largeBook";
 }
