@@ -101,7 +101,7 @@ export const phrases = sqliteTable(
 
 /**
  * Triggers on `phrases` and `sources` maintain this, and a book with no phrases may have no row.
- * A migration that rebuilds either table drops its triggers, and must create them again.
+ * A migration that rebuilds either table must drop the triggers first and create them again.
  */
 export const bookPhraseCounts = sqliteTable("book_phrase_counts", {
   bookId: text()
