@@ -110,7 +110,22 @@ test("reports a file that has no Highlight column", () => {
   });
 });
 
+test("an unquoted tab-separated file keeps its dialogue when a cell has two quotation marks", () => {
+  const { highlights } = parseLines("Highlight\tTitle", '"Go," she said.\tA', 'Type "" here.\tA');
+
+  expect(highlights.map(({ text }) => text)).toEqual(['"Go," she said.', 'Type "" here.']);
+});
+
 describe("a stray quotation mark", () => {
+  test.each([
+    '"He said "hi" and\nthen, slowly, he left\nat last",Tides,Ash',
+    '"He said "hi and\nleft at last",Tides,Ash',
+  ])("in %j imports no fragment of that row", (row) => {
+    const { highlights } = parseLines("Highlight,Title,Author", row, "Tide.,Tides,Ash");
+
+    expect(highlights.map(({ text }) => text)).toEqual(["Tide."]);
+  });
+
   test.each(['"Stop" he said,A', '"Stop he said,A', '"He said "stop" twice",A', 'Stop,"A'])(
     "in %s skips only that row",
     (row) => {

@@ -3,6 +3,10 @@ import Papa from "papaparse";
 import { findStrayQuote } from "./findStrayQuote";
 
 const MULTI_LINE_TSV_CELL = /(^|\t)"[^"\t\n]*\n[^"\t]*"(\t|$)/m;
+const TSV_CELL_WITH_ESCAPED_QUOTE = /(^|\t)"[^"\t]*(""[^"\t]*)+"(\t|$)/m;
+
+/** A closing quotation mark that is further away than this belongs to another row. */
+const MAX_CONTINUATION_LINE_COUNT = 50;
 
 export interface CsvRow {
   cells: string[];
@@ -30,8 +34,11 @@ export function splitRows(csvText: string, delimiter: string, columnCount = 1): 
     rows.push({ cells: [...precedingCells, restOfLine], isMisquoted: true });
     start = quoteOffset + restOfLine.length + 1;
 
-    if (hasUnpairedQuote(restOfLine)) {
-      for (const line of readContinuationLines(csvText, start, delimiter, columnCount)) {
+    // A row that lacks cells must continue, even over lines that have enough delimiters for a row.
+    const lacksCells = precedingCells.length + restOfLine.split(delimiter).length < columnCount;
+    if (lacksCells || hasUnpairedQuote(restOfLine)) {
+      const rowCellCount = lacksCells ? Infinity : columnCount;
+      for (const line of readContinuationLines(csvText, start, delimiter, rowCellCount)) {
         rows.push({ cells: [line], isMisquoted: true });
         start += line.length + 1;
       }
@@ -44,7 +51,7 @@ export function splitRows(csvText: string, delimiter: string, columnCount = 1): 
 
 /** Many programs never quote a tab-separated cell, so its opening quotation mark is dialogue. */
 function isUnquotedTsv(csvText: string, delimiter: string): boolean {
-  if (delimiter !== "\t" || csvText.includes('""')) return false;
+  if (delimiter !== "\t" || TSV_CELL_WITH_ESCAPED_QUOTE.test(csvText)) return false;
   // In a file of one column, the same pattern may be dialogue that runs over two rows.
   if (csvText.includes("\t") && MULTI_LINE_TSV_CELL.test(csvText)) return false;
   return findStrayQuote(csvText, delimiter) !== -1;
@@ -57,24 +64,24 @@ function parseRows(csvText: string, options: Papa.ParseConfig<string[]>): CsvRow
 
 /**
  * The lines from `start` to the one that closes an open multi-line cell. There are none if a line
- * that could be a row comes first.
+ * that could be a row comes first: one that opens a quoted cell, or has `rowCellCount` cells.
  */
 function readContinuationLines(
   csvText: string,
   start: number,
   delimiter: string,
-  columnCount: number,
+  rowCellCount: number,
 ): string[] {
   const lines: string[] = [];
   let offset = start;
-  while (offset < csvText.length) {
+  while (offset < csvText.length && lines.length < MAX_CONTINUATION_LINE_COUNT) {
     const line = readLine(csvText, offset);
     const cells = line.split(delimiter);
     const quotedCell = cells.find((cell) => cell.startsWith('"') || cell.endsWith('"'));
     if (quotedCell?.startsWith('"')) return [];
     lines.push(line);
     if (quotedCell && hasUnpairedQuote(line)) return lines;
-    if (cells.length >= columnCount) return [];
+    if (cells.length >= rowCellCount) return [];
     offset += line.length + 1;
   }
   return [];
