@@ -89,7 +89,30 @@ describe("after a correction to an earlier page", () => {
     expect(resetLastPage(draft).text).toBe(ONE_PAGE_DRAFT.text.replace("carts", "wagons"));
   });
 
+  test("a second reset, of an edited last page, still keeps the correction", () => {
+    const retakenDraft = applyRecognition(resetLastPage(draft), NEXT_PAGE);
+
+    expect(resetLastPage({ ...retakenDraft, text: `${retakenDraft.text}!` }).text).toContain(
+      "wagons",
+    );
+  });
+
   test("isLastPageEdited is false", () => {
     expect(isLastPageEdited(draft)).toBe(false);
   });
+});
+
+test("resetLastPage keeps a correction when a word is divided over the page break", () => {
+  const pendingDraft = addPendingPage({ ...ONE_PAGE_DRAFT, text: "The carts went by rail-" });
+  const draft = applyRecognition(pendingDraft, NEXT_PAGE);
+
+  const { text } = resetLastPage({ ...draft, text: draft.text.replace("carts", "wagons") });
+
+  expect(text).toBe("The wagons went by rail-");
+});
+
+test("typing for a page that was not recognised counts as an edit of that page", () => {
+  const draft = applyRecognition(PENDING_DRAFT, null);
+
+  expect(isLastPageEdited({ ...draft, text: "The carts came down." })).toBe(true);
 });

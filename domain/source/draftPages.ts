@@ -71,21 +71,24 @@ function getTextBeforeLastPage(draft: Draft): string | null {
   const page = getLastPage(draft);
   const uneditedText = appendPageText(page.precedingText, page, draft.keepsLineBreaks);
   if (draft.text === uneditedText) return page.precedingText;
-  // Joining a word across the page break removes its hyphen from `precedingText`.
-  if (!uneditedText.startsWith(page.precedingText)) return null;
-  const pageText = uneditedText.slice(page.precedingText.length);
-  if (!draft.text.endsWith(pageText)) return null;
-  return draft.text.slice(0, draft.text.length - pageText.length);
+
+  // Joining the pages can drop a hyphen or a space from the end of `precedingText`.
+  const keptText = page.precedingText.replace(/[-‐\u00ad\s]+$/, "");
+  const addedText = uneditedText.slice(keptText.length);
+  // Without recognised text, an edit may be the user's own transcription of the last page.
+  if (page.ocrStatus !== "done" || !draft.text.endsWith(addedText)) return null;
+  return draft.text.slice(0, -addedText.length) + page.precedingText.slice(keptText.length);
 }
 
 /** Takes back what the last page contributed, so that its image can be recognised again. */
 export function resetLastPage(draft: Draft): Draft {
   const page = getLastPage(draft);
   const isLabelEdited = draft.pageLabel !== getRecognizedPageLabel(page, draft.pages.length === 1);
+  const precedingText = getTextBeforeLastPage(draft) ?? page.precedingText;
   return {
     ...draft,
-    pages: replaceLastPage(draft, { ...page, ocrStatus: "pending", ocrPage: null }),
-    text: getTextBeforeLastPage(draft) ?? page.precedingText,
+    pages: replaceLastPage(draft, { ...page, ocrStatus: "pending", ocrPage: null, precedingText }),
+    text: precedingText,
     pageLabel: isLabelEdited ? draft.pageLabel : page.precedingPageLabel,
   };
 }
