@@ -11,6 +11,12 @@ function writeImage(library: TestLibrary, content: string) {
   );
 }
 
+function deleteImage(library: TestLibrary) {
+  return runImageTransaction(library, async (_handle, images) =>
+    images.deleteOnSuccess([FILE_NAME]),
+  );
+}
+
 function readImage({ imageStore }: TestLibrary) {
   return imageStore.readContent(imageStore.getUri(FILE_NAME));
 }
@@ -32,9 +38,7 @@ test("a replacement whose rename failed does not overwrite a later image", async
   await writeImage(library, "first");
   jest.spyOn(library.imageStore, "renameFile").mockRejectedValueOnce(new Error("EIO"));
   await writeImage(library, "second");
-  await runImageTransaction(library, async (_handle, images) =>
-    images.deleteOnSuccess([FILE_NAME]),
-  );
+  await deleteImage(library);
 
   await writeImage(library, "third");
   await library.database.runTransaction((handle) =>
@@ -42,4 +46,15 @@ test("a replacement whose rename failed does not overwrite a later image", async
   );
 
   expect(readImage(library)).toBe("third");
+});
+
+test("a rename that keeps failing does not block a deletion", async () => {
+  const library = await createTestLibrary();
+  await writeImage(library, "first");
+  jest.spyOn(library.imageStore, "renameFile").mockRejectedValue(new Error("ENOSPC"));
+  await writeImage(library, "second");
+
+  await deleteImage(library);
+
+  expect(await library.imageStore.hasFile(FILE_NAME)).toBe(false);
 });

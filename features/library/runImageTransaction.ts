@@ -31,6 +31,10 @@ export async function runImageTransaction<Result>(
 
   /** Returns the name to write the new content of `fileName` under. */
   async function prepareWrite(handle: QueryHandle, fileName: string): Promise<string> {
+    // An earlier operation's pending replacement would later overwrite this one's image.
+    const isFirstWrite = createdFileNames.length === 0;
+    if (isFirstWrite) await applyImageReplacements(handle, imageStore);
+
     if (!(await imageStore.hasFile(fileName))) {
       createdFileNames.push(fileName);
       return fileName;
@@ -42,9 +46,7 @@ export async function runImageTransaction<Result>(
     return stagedFileName;
   }
 
-  async function runOperation(handle: QueryHandle): Promise<Result> {
-    // An earlier replacement that is still pending would later overwrite this operation's image.
-    await applyImageReplacements(handle, imageStore);
+  function runOperation(handle: QueryHandle): Promise<Result> {
     return operation(handle, {
       async importTemporaryFile(temporaryUri, fileName) {
         await imageStore.importTemporaryFile(temporaryUri, await prepareWrite(handle, fileName));
