@@ -1,5 +1,5 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { useInvalidateLibrary } from "@/features/library/useInvalidateLibrary";
 import { useServices } from "@/provider/ServicesContext";
@@ -28,7 +28,10 @@ interface TaskFlow<State, TaskStep> {
   cancelTask: () => void;
 }
 
-/** Moves between states by one cancellable task at a time, which keeps the user on the screen. */
+/**
+ * Moves between states by one cancellable task at a time, which keeps the user on the screen.
+ * The step "result" ends a flow, with haptic feedback.
+ */
 export function useTaskFlow<State extends { step: string }, TaskStep>(
   initialState: State,
 ): TaskFlow<State, TaskStep> {
@@ -39,6 +42,8 @@ export function useTaskFlow<State extends { step: string }, TaskStep>(
   const controllerRef = useRef<AbortController | null>(null);
 
   usePreventRemove(runningState !== null, () => undefined);
+  // Android can still destroy the screen. The task would then hold the database with no Cancel.
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function runTask({ step, run, getFailureState }: Task<State, TaskStep>): Promise<void> {
     if (controllerRef.current) return;
