@@ -17,7 +17,13 @@ export const FIELD_HEIGHT = 50;
 
 export interface TextFieldProps extends Pick<
   TextInputProps,
-  "placeholder" | "autoFocus" | "autoCapitalize" | "autoCorrect" | "keyboardType" | "returnKeyType"
+  | "placeholder"
+  | "editable"
+  | "autoFocus"
+  | "autoCapitalize"
+  | "autoCorrect"
+  | "keyboardType"
+  | "returnKeyType"
 > {
   ref?: Ref<NativeTextInput>;
   label: string;

@@ -93,6 +93,7 @@ export function BookForm({ initialFields, params }: BookFormProps): ReactElement
         maxLength={MAX_LENGTH.bookTitle}
         requiredMessage={t("books.form.titleRequired")}
         autoCapitalize="words"
+        editable={!saveMutation.isRunning}
       />
       {(["author", "publisher"] as const).map((name) => (
         <FormField
@@ -103,6 +104,7 @@ export function BookForm({ initialFields, params }: BookFormProps): ReactElement
           placeholder={t("common.optional")}
           maxLength={MAX_LENGTH[name]}
           autoCapitalize="words"
+          editable={!saveMutation.isRunning}
         />
       ))}
     </FormLayout>
