@@ -11,7 +11,7 @@ import { cameraPermission } from "./cameraPermission";
 import { CameraPreview } from "./CameraPreview";
 import { clipboard } from "./clipboard";
 import { connectivityMonitor } from "./connectivityMonitor";
-import { addOutputCheck } from "./files/addOutputCheck";
+import { addTruncationCheck } from "./files/addTruncationCheck";
 import { backupStore } from "./files/backupStore";
 import { filePicker } from "./files/filePicker";
 import { prepareImageDirectory } from "./files/imageDirectory";
@@ -59,7 +59,7 @@ export function createDeviceServices(): Services {
     connectivityMonitor,
     filePicker,
     haptics,
-    imageProcessor: addOutputCheck(imageProcessor),
+    imageProcessor: addTruncationCheck(imageProcessor),
     imageStore: createImageStore({ downloadTimeoutMs: NETWORK_TIMEOUT_MS }),
     photoPicker,
     shareSheet,

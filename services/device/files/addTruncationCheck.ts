@@ -16,7 +16,7 @@ async function checkJpeg(temporaryUri: string): Promise<string> {
 }
 
 /** On Android, expo-image-manipulator ignores a failed write and returns the truncated file. */
-export function addOutputCheck(processor: ImageProcessor): ImageProcessor {
+export function addTruncationCheck(processor: ImageProcessor): ImageProcessor {
   return {
     prepareImage: (uri, maxLongEdge) => processor.prepareImage(uri, maxLongEdge).then(checkJpeg),
     rotateImage: (uri) => processor.rotateImage(uri).then(checkJpeg),

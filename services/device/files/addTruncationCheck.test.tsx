@@ -2,7 +2,7 @@ import { File, Paths } from "expo-file-system";
 
 import { resetDeviceFileSystem } from "@/tests/support/deviceFileSystem";
 
-import { addOutputCheck } from "./addOutputCheck";
+import { addTruncationCheck } from "./addTruncationCheck";
 
 const PHOTO_URI = "file:///photo.heic";
 const COMPLETE_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0x00, 0xff, 0xd9);
@@ -13,7 +13,7 @@ function createProcessor(outputBytes: Uint8Array) {
   const output = new File(Paths.cache, "output.jpg");
   output.write(outputBytes);
   const getOutputUri = async () => output.uri;
-  const processor = addOutputCheck({ prepareImage: getOutputUri, rotateImage: getOutputUri });
+  const processor = addTruncationCheck({ prepareImage: getOutputUri, rotateImage: getOutputUri });
   return { processor, output };
 }
 
