@@ -8,7 +8,7 @@ import { updateBook } from "./books";
 import { containsText } from "./containsText";
 
 /** Frequent and rare letters, GLOB's operators, and characters of two, three and four bytes. */
-const character = fc.constantFrom(..."etz *?[]жのは雨𠮷");
+const character = fc.constantFrom(..."etz *?[]жのあ一雨𠮷");
 const fragment = fc.string({ unit: character, minLength: 1, maxLength: 6 });
 
 test("containsText agrees with String.includes", async () => {
